@@ -1,0 +1,32 @@
+import type { FileStore } from '@/services/fileStore';
+
+import type { AppContext } from '../appContext';
+import { deletePhotoFiles } from '../photos/photoFiles';
+import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
+import type { RecordWriter } from '../storage/recordWriter';
+import { listReferencedPhotos, type StoredData } from '../storage/storedData';
+
+/** Deletes the records before their files, so no record points to a missing file. */
+export async function deleteJournalRecords(
+  writer: RecordWriter,
+  fileStore: FileStore,
+  { entries, drafts }: Pick<StoredData, 'entries' | 'drafts'>,
+): Promise<void> {
+  await writer.deleteRecords([
+    ...drafts.map((data) => ({ kind: 'draft' as const, data })),
+    ...entries.map((data) => ({ kind: 'entry' as const, data })),
+  ]);
+  await deletePhotoFiles(fileStore, listReferencedPhotos({ entries, drafts }));
+}
+
+export function deleteEntry({ database, services }: AppContext, entryId: string): Promise<void> {
+  return database.write(async (writer, data) => {
+    const entry = data.entries.find(({ id }) => id === entryId);
+    if (!entry) return;
+    getWritablePregnancy(data.pregnancyList, entry.pregnancyId);
+    await deleteJournalRecords(writer, services.fileStore, {
+      entries: [entry],
+      drafts: data.drafts.filter((draft) => draft.entryId === entryId),
+    });
+  });
+}

@@ -1,0 +1,61 @@
+import { MAX_EDITOR_PHOTO_COUNT } from '@/constants/limits';
+import type { PickedPhoto } from '@/services/photoPicker';
+import type { Draft, Photo, PhotoSource } from '@/types/journal';
+
+import type { AppContext } from '../appContext';
+import { UserFacingError } from '../errors';
+import { deletePhotoFiles, storePhotoFiles } from '../photos/photoFiles';
+import { preparePhoto } from '../photos/preparePhoto';
+import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
+import { getDraftPhotos } from './draftRules';
+
+export function saveDraft({ database }: AppContext, draft: Draft): Promise<void> {
+  return database.write(async (writer, data) => {
+    getWritablePregnancy(data.pregnancyList, draft.pregnancyId);
+    await writer.putRecord({ kind: 'draft', data: draft });
+  });
+}
+
+/**
+ * Encodes the picked file, stores it and then the draft that refers to it, and deletes the picked
+ * file. The stored draft takes precedence over `draft`, since typing continues during encoding.
+ */
+export async function addPhotoToDraft(
+  { database, services }: AppContext,
+  draft: Draft,
+  picked: PickedPhoto,
+  source: PhotoSource,
+): Promise<Photo> {
+  try {
+    const entry = database.getData().entries.find(({ id }) => id === draft.entryId);
+    // The fallback picker of older Android versions ignores `selectionLimit`.
+    if (getDraftPhotos(draft, entry).length >= MAX_EDITOR_PHOTO_COUNT) {
+      throw new UserFacingError(`An entry holds up to ${MAX_EDITOR_PHOTO_COUNT} photos.`);
+    }
+    const prepared = await preparePhoto(services, picked, source);
+    await database.write(async (writer, { pregnancyList, drafts }) => {
+      getWritablePregnancy(pregnancyList, draft.pregnancyId);
+      const latestDraft = drafts.find(({ entryId }) => entryId === draft.entryId) ?? draft;
+      const addedPhotos = [...draft.addedPhotos, prepared.photo];
+      await storePhotoFiles(services.fileStore, prepared);
+      await writer.putRecord({ kind: 'draft', data: { ...latestDraft, addedPhotos } });
+    });
+    return prepared.photo;
+  } finally {
+    // The system eventually removes a cache file that cannot be deleted now.
+    await services.fileStore.deleteFile(picked.uri).catch(() => {});
+  }
+}
+
+/** Deletes the draft and those of its photos that no entry contains. */
+export function discardDraft({ database, services }: AppContext, entryId: string): Promise<void> {
+  return database.write(async (writer, { drafts, entries }) => {
+    const draft = drafts.find((candidate) => candidate.entryId === entryId);
+    if (!draft) return;
+    const unsavedPhotos = draft.addedPhotos.filter(
+      (photo) => !entries.some((entry) => entry.photos.some(({ id }) => id === photo.id)),
+    );
+    await writer.deleteRecords([{ kind: 'draft', data: draft }]);
+    await deletePhotoFiles(services.fileStore, unsavedPhotos);
+  });
+}

@@ -1,0 +1,9 @@
+import type { PregnancyView } from './pregnancyView';
+
+export function getJournalTitle({ babyName }: PregnancyView): string {
+  return babyName ? `${babyName}’s journal` : 'My journal';
+}
+
+export function getPregnancyTitle({ pregnancy, babyName, dateRange }: PregnancyView): string {
+  return pregnancy.label || babyName || `${dateRange.endDate.slice(0, 4)} pregnancy`;
+}

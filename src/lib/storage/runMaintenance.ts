@@ -1,0 +1,39 @@
+import type { FileStore } from '@/services/fileStore';
+
+import type { AppContext } from '../appContext';
+import { completePendingDeletions } from '../pregnancy/deletePregnancy';
+import { getExportUri, getPhotoUri, getReplicaUri, getThumbnailUri } from './paths';
+import { listReferencedPhotos, type StoredData } from './storedData';
+
+async function deleteMatchingFiles(
+  fileStore: FileStore,
+  directoryUri: string,
+  shouldDelete: (fileName: string) => boolean,
+) {
+  const fileNames = await fileStore.listFileNames(directoryUri);
+  for (const fileName of fileNames.filter(shouldDelete)) {
+    await fileStore.deleteFile(`${directoryUri}${fileName}`);
+  }
+}
+
+async function deleteUnreferencedFiles(fileStore: FileStore, data: StoredData) {
+  const referencedFileNames = new Set(listReferencedPhotos(data).map((photo) => photo.fileName));
+  const isUnreferenced = (fileName: string) => !referencedFileNames.has(fileName);
+
+  await fileStore.deleteDirectory(getExportUri(fileStore));
+  await deleteMatchingFiles(fileStore, getPhotoUri(fileStore), isUnreferenced);
+  await deleteMatchingFiles(fileStore, getThumbnailUri(fileStore), isUnreferenced);
+  await deleteMatchingFiles(fileStore, getReplicaUri(fileStore), (name) => name.endsWith('.tmp'));
+}
+
+/**
+ * Completes what an error or an interruption left unfinished. It runs through `database.write`,
+ * and therefore only after a fully valid load.
+ */
+export async function runMaintenance(context: AppContext): Promise<void> {
+  await completePendingDeletions(context);
+  await context.database.write(async (writer, data) => {
+    await deleteUnreferencedFiles(context.services.fileStore, data);
+    await writer.synchronizeReplicas();
+  });
+}

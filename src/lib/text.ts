@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+/** Counts code points, so a character outside the Basic Multilingual Plane counts once. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Fields validate their length instead of setting `maxLength`, which would cut pasted text. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .refine(
+      (text) => countCharacters(text) <= maxLength,
+      `Please shorten this to ${maxLength.toLocaleString()} characters or fewer.`,
+    );
+}

@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Appearance, Linking } from 'react-native';
+
+import type { Device } from '../device';
+
+export const nativeDevice: Device = {
+  createId: () => randomUUID(),
+
+  getLocalePreferences() {
+    const [locale] = getLocales();
+    const [calendar] = getCalendars();
+    return {
+      units: locale.measurementSystem === 'us' ? 'imperial' : 'metric',
+      // expo-localization numbers Sunday as 1.
+      firstDayOfWeek: (calendar.firstWeekday ?? 1) - 1,
+      uses24HourClock: calendar.uses24hourClock ?? false,
+    };
+  },
+
+  async getAssetUri(assetModule) {
+    const asset = await Asset.fromModule(assetModule).downloadAsync();
+    return asset.localUri ?? asset.uri;
+  },
+
+  setAppearance(appearance) {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  },
+
+  playPressHaptic() {
+    // Rejects on a device without a vibrator.
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+  },
+
+  openSystemSettings() {
+    void Linking.openSettings();
+  },
+};

@@ -1,0 +1,51 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
+import type { PhotoPicker, PickedPhoto } from '../photoPicker';
+
+// With these options the picker copies files without decoding them. With any others, one corrupt
+// file rejects the whole selection.
+const COPY_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 1,
+  allowsEditing: false,
+  exif: true,
+};
+
+function toPickedPhotos(result: ImagePickerResult): PickedPhoto[] {
+  return (result.assets ?? []).map((asset) => ({
+    uri: asset.uri,
+    fileName: asset.fileName ?? null,
+    width: asset.width,
+    height: asset.height,
+    exif: asset.exif ?? null,
+  }));
+}
+
+export const nativePhotoPicker: PhotoPicker = {
+  async pickPhotos(selectionLimit) {
+    const result = await launchImageLibraryAsync({
+      ...COPY_OPTIONS,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      allowsMultipleSelection: true,
+      selectionLimit: selectionLimit ?? 0,
+    });
+    return toPickedPhotos(result);
+  },
+
+  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+
+  takePhoto: async () => toPickedPhotos(await launchCameraAsync(COPY_OPTIONS)),
+
+  async getPendingPhotos() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? toPickedPhotos(result) : [];
+  },
+};

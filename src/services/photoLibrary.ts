@@ -1,0 +1,4 @@
+export interface PhotoLibrary {
+  requestWritePermission(): Promise<boolean>;
+  saveImage(uri: string): Promise<void>;
+}

@@ -1,0 +1,6 @@
+export type SharedFileType = 'jpeg' | 'png' | 'pdf' | 'zip' | 'text';
+
+export interface Sharing {
+  /** Resolves when the share sheet closes, whether or not the user shared the file. */
+  shareFile(uri: string, fileType: SharedFileType): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+/** `YYYY-MM-DD`, with no time zone. Lexicographic order is chronological order. */
+export const calendarDateSchema = z.iso.date();
+export type CalendarDate = z.infer<typeof calendarDateSchema>;
+
+/** A UTC instant as written by `Date.prototype.toISOString`. */
+export const timestampSchema = z.iso.datetime({ precision: 3 });
+
+/** Ids become storage keys and file names, so only the UUID syntax is accepted. */
+export const idSchema = z.guid();
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
