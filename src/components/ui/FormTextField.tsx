@@ -1,0 +1,34 @@
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to react-hook-form. Typing renders only this field. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...props}
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAppContext } from '@/hooks/useAppContext';
+import { createStylesHook } from '@/hooks/useTheme';
+import { getPhotoUri, getThumbnailUri } from '@/lib/storage/paths';
+import type { Photo } from '@/types/journal';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface PhotoImageProps {
+  photo: Photo;
+  /** Lists use thumbnails only. */
+  resolution?: 'thumbnail' | 'full';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A journal photo that covers its box, or a placeholder when the file cannot be loaded. */
+export function PhotoImage({ photo, resolution = 'thumbnail', style }: PhotoImageProps) {
+  const styles = useStyles();
+  const { fileStore } = useAppContext().services;
+  const getUri = resolution === 'full' ? getPhotoUri : getThumbnailUri;
+  const uri = getUri(fileStore, photo.fileName);
+  // A list recycles this component for other photos, so the state names the URI that failed.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  return (
+    <View style={[styles.box, style]}>
+      {failedUri === uri ? (
+        <>
+          <Icon name="image" color="textMuted" />
+          <AppText variant="smallLabel" color="textMuted" align="center" maxFontSizeMultiplier={1}>
+            Photo missing
+          </AppText>
+        </>
+      ) : (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          recyclingKey={uri}
+          // The disk cache would keep a copy of a deleted photo.
+          cachePolicy="memory"
+          draggable={false}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+}));

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { useAppContext } from '@/hooks/useAppContext';
+
+const TransitionPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.85;
+const DISABLED_OPACITY = 0.45;
+const TRANSITION_DURATION_MS = 110;
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** The base of every control: it scales down while pressed and plays a light haptic. */
+export function Touchable({ style, onPress, disabled, ...props }: TouchableProps) {
+  const { device } = useAppContext().services;
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
+
+  return (
+    <TransitionPressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      onPress={() => {
+        device.playPressHaptic();
+        onPress();
+      }}
+      style={[
+        style,
+        {
+          opacity: disabled ? DISABLED_OPACITY : enabledOpacity,
+          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+          transitionProperty: 'transform',
+          transitionDuration: TRANSITION_DURATION_MS,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import throttle from 'lodash/throttle';
+import { useEffect, useMemo, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { describeError } from '@/lib/errors';
+import { saveDraft } from '@/lib/journal/drafts';
+import type { Draft } from '@/types/journal';
+
+import { useAppContext } from '../useAppContext';
+import { useAppStateListener } from '../useAppStateListener';
+
+// iOS rewrites the whole AsyncStorage manifest on each write, so not every keystroke is written.
+const AUTOSAVE_INTERVAL_MS = 400;
+
+/** Stores the form as a draft while it changes, so it survives the end of the process. */
+export function useDraftAutosave({ getValues, subscribe }: UseFormReturn<Draft>) {
+  const context = useAppContext();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const scheduleSave = useMemo(
+    () =>
+      throttle(async () => {
+        try {
+          await saveDraft(context, getValues());
+          setErrorMessage(null);
+        } catch (error) {
+          setErrorMessage(
+            describeError(
+              error,
+              'Your draft couldn’t be stored. Keep this page open until it’s saved.',
+            ),
+          );
+        }
+      }, AUTOSAVE_INTERVAL_MS),
+    [context, getValues],
+  );
+
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: () => void scheduleSave(),
+    });
+    return () => {
+      unsubscribe();
+      void scheduleSave.flush();
+    };
+  }, [subscribe, scheduleSave]);
+
+  useAppStateListener(() => void scheduleSave.flush());
+
+  return {
+    errorMessage,
+    /** Writes a pending change now. Call it before deleting the draft, which a later write would undo. */
+    flushDraft: async () => scheduleSave.flush(),
+  };
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { MAX_EDITOR_PHOTO_COUNT } from '@/constants/limits';
+import { describeError } from '@/lib/errors';
+import { getDraftPhotos } from '@/lib/journal/draftRules';
+import { addPhotoToDraft } from '@/lib/journal/drafts';
+import type { PickedPhoto } from '@/services/photoPicker';
+import type { Draft, Entry } from '@/types/journal';
+
+import { useAction } from '../useAction';
+import { useAppContext } from '../useAppContext';
+
+const PICKER_ERROR_MESSAGE =
+  'Your photos couldn’t be opened. If they are stored in the cloud, check your connection and try again.';
+const CAMERA_ERROR_MESSAGE = 'The camera couldn’t be opened. Please try again.';
+
+type EditorPhotoSource = 'camera' | 'library';
+
+export function useDraftPhotos(
+  form: UseFormReturn<Draft>,
+  entry: Entry | undefined,
+  flushDraft: () => Promise<void>,
+) {
+  const context = useAppContext();
+  const { photoPicker } = context.services;
+  const [addedPhotos, removedPhotoIds] = useWatch({
+    control: form.control,
+    name: ['addedPhotos', 'removedPhotoIds'],
+  });
+  const photos = getDraftPhotos({ addedPhotos, removedPhotoIds }, entry);
+  const [errorMessages, setErrorMessages] = useState<string[]>([]);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  const reportError = (message: string) => setErrorMessages((messages) => [...messages, message]);
+
+  async function openPicker(source: EditorPhotoSource): Promise<PickedPhoto[]> {
+    if (source === 'library') return photoPicker.pickPhotos(MAX_EDITOR_PHOTO_COUNT - photos.length);
+    if (await photoPicker.requestCameraPermission()) return photoPicker.takePhoto();
+    setIsCameraDenied(true);
+    return [];
+  }
+
+  async function addPickedPhotos(pickedPhotos: PickedPhoto[], source: EditorPhotoSource) {
+    for (const [index, picked] of pickedPhotos.entries()) {
+      try {
+        const photo = await addPhotoToDraft(context, form.getValues(), picked, source);
+        form.setValue('addedPhotos', [...form.getValues('addedPhotos'), photo]);
+      } catch (error) {
+        const subject =
+          pickedPhotos.length > 1 ? `Photo ${index + 1} of ${pickedPhotos.length}` : 'That photo';
+        reportError(`${subject} wasn’t added. ${describeError(error, 'Please try again.')}`);
+      }
+    }
+  }
+
+  const addAction = useAction(async (source: EditorPhotoSource) => {
+    setErrorMessages([]);
+    setIsCameraDenied(false);
+    form.setValue('pendingPhotoSource', source);
+    await flushDraft();
+    try {
+      await addPickedPhotos(await openPicker(source), source);
+    } catch (error) {
+      reportError(
+        describeError(error, source === 'camera' ? CAMERA_ERROR_MESSAGE : PICKER_ERROR_MESSAGE),
+      );
+    }
+    form.setValue('pendingPhotoSource', null);
+    await flushDraft();
+  });
+
+  return {
+    photos,
+    errorMessages,
+    isCameraDenied,
+    isAdding: addAction.isRunning,
+    addPhotos: addAction.run,
+    removePhoto: (photoId: string) =>
+      form.setValue('removedPhotoIds', [...form.getValues('removedPhotoIds'), photoId]),
+  };
+}
+
+export type DraftPhotos = ReturnType<typeof useDraftPhotos>;

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import type { Entry } from '@/types/journal';
+
+import { useStoredData } from './useStoredData';
+
+/** Ordered by date and then by creation time. */
+export function useEntries(pregnancyId: string | undefined): Entry[] {
+  const entries = useStoredData((data) => data.entries);
+  return useMemo(
+    () => entries.filter((entry) => entry.pregnancyId === pregnancyId),
+    [entries, pregnancyId],
+  );
+}
+
+export function useEntry(entryId: string | undefined): Entry | undefined {
+  const entries = useStoredData((data) => data.entries);
+  return useMemo(() => entries.find(({ id }) => id === entryId), [entries, entryId]);
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { findPregnancyView, isAppQuiet, type PregnancyView } from '@/lib/pregnancy/pregnancyView';
+
+import { useStoredData } from './useStoredData';
+import { useToday } from './useToday';
+
+export function usePregnancyView(pregnancyId: string | null | undefined): PregnancyView | null {
+  const list = useStoredData((data) => data.pregnancyList);
+  const today = useToday();
+  return useMemo(() => findPregnancyView(list, pregnancyId, today), [list, pregnancyId, today]);
+}
+
+export function useActivePregnancyView(): PregnancyView | null {
+  return usePregnancyView(useStoredData((data) => data.pregnancyList.activePregnancyId));
+}
+
+export function useIsAppQuiet(): boolean {
+  const today = useToday();
+  return useStoredData((data) => isAppQuiet(data.pregnancyList, today));
+}

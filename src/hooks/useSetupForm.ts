@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+
+import { countEntriesChangingWeek, formatEntryCount } from '@/lib/journal/journalCounts';
+import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
+import { createPregnancy, updatePregnancy } from '@/lib/pregnancy/savePregnancy';
+import {
+  createSetupSchema,
+  getInitialSetupValues,
+  type PregnancyDetails,
+} from '@/lib/pregnancy/setupForm';
+
+import { useAction } from './useAction';
+import { useAppContext } from './useAppContext';
+import { useEntries } from './useEntries';
+import { useExitGuard } from './useExitGuard';
+import { useConfirmation } from './useFeedback';
+import { useArchiveConfirmation } from './usePregnancyActions';
+import { useToday } from './useToday';
+
+/** Edits `editedView`'s pregnancy, or creates one when it is `null`. */
+export function useSetupForm(editedView: PregnancyView | null) {
+  const context = useAppContext();
+  const entries = useEntries(editedView?.id);
+  const requestConfirmation = useConfirmation();
+  const confirmArchive = useArchiveConfirmation();
+  const form = useForm({
+    defaultValues: getInitialSetupValues(editedView?.pregnancy),
+    resolver: zodResolver(createSetupSchema(useToday(), editedView?.pregnancy)),
+  });
+  const disableExitGuard = useExitGuard(form.formState.isDirty);
+
+  async function confirmChanges({ lmpDate }: PregnancyDetails): Promise<boolean> {
+    if (!editedView) return confirmArchive('Archive and start');
+    const movedCount = countEntriesChangingWeek(editedView, entries, lmpDate);
+    if (movedCount === 0) return true;
+    return requestConfirmation({
+      title: 'Change the dates?',
+      message: `${formatEntryCount(movedCount)} will move to a different week. Every entry keeps its own date and stays in your journal.`,
+      confirmLabel: 'Change dates',
+    });
+  }
+
+  const saveAction = useAction(
+    form.handleSubmit(async (details) => {
+      if (!(await confirmChanges(details))) return;
+      if (editedView) await updatePregnancy(context, editedView.id, details);
+      else await createPregnancy(context, details);
+      disableExitGuard();
+      router.dismissTo('/');
+    }),
+  );
+
+  return { form, saveAction };
+}
