@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createNativeServices } from '@/services/native';
+
+registerApp(createNativeServices());

@@ -1,0 +1,8 @@
+import { BirthForm } from '@/components/pregnancies/BirthForm';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useActivePregnancyView } from '@/hooks/usePregnancy';
+
+export default function BirthRoute() {
+  const view = useActivePregnancyView();
+  return view ? <BirthForm view={view} /> : <NotFoundScreen />;
+}

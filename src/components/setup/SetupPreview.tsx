@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { IllustratedText } from '@/components/ui/IllustratedText';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { SPACING } from '@/constants/theme';
+import { useSizeComparison } from '@/hooks/useSizeComparison';
+import { useToday } from '@/hooks/useToday';
+import { formatDate } from '@/lib/dates/formatDate';
+import {
+  calculateDueDate,
+  calculateGestationalAge,
+  formatLongAge,
+} from '@/lib/pregnancy/gestation';
+import type { CalendarDate } from '@/types/common';
+
+function DatedPreview({ lmpDate }: { lmpDate: CalendarDate }) {
+  const today = useToday();
+  const age = calculateGestationalAge(lmpDate, today);
+  return (
+    <IllustratedText
+      illustration={useSizeComparison(age.week).illustration}
+      title={
+        lmpDate > today ? `Counting starts on ${formatDate(lmpDate, 'long')}` : formatLongAge(age)
+      }
+      message={`Due ${formatDate(calculateDueDate(lmpDate), 'weekdayWithYear')}`}
+    />
+  );
+}
+
+export function SetupPreview({ lmpDate }: { lmpDate: CalendarDate | null }) {
+  return (
+    <SurfaceCard tone="teal" aria-live="polite" style={styles.card}>
+      {lmpDate ? (
+        <DatedPreview lmpDate={lmpDate} />
+      ) : (
+        <IllustratedText
+          illustration="calendar"
+          title="One date is enough"
+          message="Your week and due date will appear here."
+        />
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { LinkRow } from '@/components/ui/ListRow';
+
+export function PregnancyLinks() {
+  return (
+    <ListGroup>
+      <LinkRow
+        icon="feather"
+        tone="teal"
+        title="Update my pregnancy"
+        description="Tell Plumlet if something has changed"
+        onPress={() => router.navigate('/update-pregnancy')}
+      />
+      <LinkRow
+        icon="phone"
+        tone="rose"
+        title="When to call your doctor or midwife"
+        onPress={() => router.navigate('/when-to-call')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createDatabase } from '@/lib/storage/database';
+import { AppProvider } from '@/providers/AppProvider';
+import type { Services } from '@/services';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+export function registerApp(services: Services): void {
+  const context = { services, database: createDatabase(services) };
+  void preventAutoHideAsync();
+  void context.database.load();
+
+  registerRootComponent(function App() {
+    return (
+      <AppProvider context={context}>
+        <ExpoRoot context={routes} />
+      </AppProvider>
+    );
+  });
+}
