@@ -1,0 +1,17 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium was not found. Add it to PATH or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+};

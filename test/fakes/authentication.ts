@@ -1,0 +1,3 @@
+export function createFakeAuthentication() {
+  return { authenticate: jest.fn(async () => true) };
+}
