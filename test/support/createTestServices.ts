@@ -6,6 +6,7 @@ import { createFakeFileStore } from '../fakes/fileStore';
 import { createFakeImageProcessor } from '../fakes/imageProcessor';
 import { createFakeKeyValueStore } from '../fakes/keyValueStore';
 import { createFakeAuthentication } from '../fakes/authentication';
+import { createFakePrinter } from '../fakes/printer';
 import { createJpeg } from './images';
 
 /** One simulated phone. Pass the same object to a second launch to simulate a restart. */
@@ -40,7 +41,7 @@ export function createTestServices({ fileStore = createFakeFileStore(), ...overr
       takePhoto: jest.fn(async () => []),
       getPendingPhotos: jest.fn(async () => []),
     },
-    printer: { printToFile: jest.fn(async (html) => fileStore.writeCacheFile(html)) },
+    printer: createFakePrinter(fileStore),
     sharing: { shareFile: jest.fn(async () => {}) },
     viewCapture: { captureView: jest.fn(async () => fileStore.writeCacheFile(await createJpeg())) },
     ...overrides,

@@ -1,0 +1,3 @@
+export function createFakePrinter(fileStore) {
+  return { printToFile: jest.fn(async (html) => fileStore.writeCacheFile(html)) };
+}
