@@ -39,7 +39,8 @@ export async function writeCacheFile(blob: Blob): Promise<string> {
 
 export async function downloadFile(uri: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(await readBlob(uri));
+  const blob = await readBlob(uri);
+  link.href = URL.createObjectURL(blob);
   const fileName = uri.slice(uri.lastIndexOf('/') + 1);
   // The printer stand-in produces HTML where a phone produces a PDF.
   link.download = blob.type === 'text/html' ? fileName.replace(/\.pdf$/, '.html') : fileName;
