@@ -6,7 +6,7 @@ import { getDevOption, setDevOption } from './devOptions';
 export function createBrowserBilling(): Billing {
   return createFakeBilling({
     get behavior() {
-      return getDevOption('purchase');
+      return navigator.onLine ? getDevOption('purchase') : 'offline';
     },
     get ownsPro() {
       return getDevOption('ownsPro') === 'yes';

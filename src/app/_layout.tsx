@@ -9,6 +9,7 @@ import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAppLockState } from '@/hooks/useAppLock';
 import { useStoredData } from '@/hooks/useStoredData';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -17,7 +18,8 @@ export default function RootLayout() {
   const status = useStore(useAppContext().database.store, (state) => state.status);
   const isDisclaimerAccepted = useStoredData((data) => data.settings.disclaimerAccepted);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
-  const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
+  const isLockLoading = useAppLockState((state) => state.status === 'loading');
+  const isLoading = status === 'loading' || isLockLoading || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
     if (!isLoading) void hideAsync();

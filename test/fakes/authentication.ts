@@ -1,3 +1,6 @@
 export function createFakeAuthentication() {
-  return { authenticate: jest.fn(async () => true) };
+  return {
+    authenticate: jest.fn(async () => 'authenticated'),
+    setAppSwitcherProtection: jest.fn(),
+  };
 }

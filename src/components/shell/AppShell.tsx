@@ -4,13 +4,15 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LockBoundary } from '@/components/lock/LockBoundary';
 import { ConfirmationModal } from '@/components/ui/ConfirmationModal';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAppSwitcherProtection } from '@/hooks/useAppLock';
 import { useStoredData } from '@/hooks/useStoredData';
 import { useAppColorScheme, useColors } from '@/hooks/useTheme';
 
-/** The appearance, the gesture and keyboard roots, and the overlay hosts around every screen. */
+/** The appearance, the gesture and keyboard roots, the app lock and the overlay hosts. */
 export function AppShell({ children }: { children: ReactNode }) {
   const { device } = useAppContext().services;
   const appearance = useStoredData((data) => data.settings.appearance);
@@ -22,13 +24,16 @@ export function AppShell({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => device.setAppearance(appearance), [device, appearance]);
+  useAppSwitcherProtection();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <KeyboardProvider preload={false}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-        <Snackbar />
+        <LockBoundary>
+          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+          <Snackbar />
+        </LockBoundary>
         <ConfirmationModal />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
+import { LockBoundary } from '@/components/lock/LockBoundary';
 import { useColors } from '@/hooks/useTheme';
 
 interface ModalOverlayProps {
@@ -24,18 +25,20 @@ export function ModalOverlay({ label, position, onDismiss, children }: ModalOver
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <View
-        onAccessibilityEscape={onDismiss}
-        style={{ flex: 1, justifyContent: position, backgroundColor: colors.scrim }}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </View>
+      <LockBoundary>
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={{ flex: 1, justifyContent: position, backgroundColor: colors.scrim }}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </LockBoundary>
     </Modal>
   );
 }

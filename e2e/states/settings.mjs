@@ -1,0 +1,40 @@
+import { getControl, pressControls, scrollToText } from '../support/actions.mjs';
+
+const SETTINGS_URL = '/settings?scenario=emptyJournal';
+
+export default [
+  { name: 'settings-free', url: SETTINGS_URL },
+  { name: 'settings-pro', url: '/settings?scenario=pro' },
+  { name: 'settings-quiet', url: '/settings?scenario=ended' },
+  { name: 'settings-no-pregnancy', url: '/settings?scenario=noPregnancy' },
+  {
+    name: 'settings-nothing-to-restore',
+    url: SETTINGS_URL,
+    async prepare(page) {
+      await pressControls(page, 'Restore purchase');
+      await scrollToText(page, 'No purchase was found');
+    },
+  },
+  { name: 'settings-display', url: SETTINGS_URL, prepare: (page) => scrollToText(page, 'System') },
+  { name: 'settings-version', url: SETTINGS_URL, prepare: (page) => scrollToText(page, 'Version') },
+  { name: 'settings-privacy-statement', url: '/about?scenario=emptyJournal' },
+  { name: 'settings-sources', url: '/about?scenario=emptyJournal&section=sources' },
+  {
+    name: 'lock-no-passcode',
+    url: `${SETTINGS_URL}&authentication=noPasscode`,
+    async prepare(page) {
+      await pressControls(page, 'App lock');
+      await scrollToText(page, 'Good to know');
+    },
+  },
+  {
+    name: 'lock-locked',
+    url: SETTINGS_URL,
+    async prepare(page) {
+      await pressControls(page, 'App lock');
+      await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+      await page.goto('/?authentication=fails');
+      await getControl(page, 'Unlock').waitFor();
+    },
+  },
+];

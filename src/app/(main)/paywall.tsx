@@ -1,0 +1,17 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { ProOfferScreen } from '@/components/paywall/ProOfferScreen';
+import { ProUnlockedScreen } from '@/components/paywall/ProUnlockedScreen';
+import { useIsAppQuiet } from '@/hooks/usePregnancy';
+import { useProPurchase } from '@/hooks/useProPurchase';
+import { sizeThemeIdSchema } from '@/types/settings';
+
+export default function PaywallRoute() {
+  const themeId = sizeThemeIdSchema.safeParse(useLocalSearchParams().themeId).data;
+  const purchase = useProPurchase(themeId);
+  const isQuiet = useIsAppQuiet();
+
+  if (isQuiet) return <Redirect href="/settings" />;
+  if (purchase.proUnlocked) return <ProUnlockedScreen result={purchase.result} />;
+  return <ProOfferScreen purchase={purchase} />;
+}
