@@ -1,3 +1,7 @@
+/** The printed file holds the HTML. */
 export function createFakePrinter(fileStore) {
-  return { printToFile: jest.fn(async (html) => fileStore.writeCacheFile(html)) };
+  return {
+    getRegionCode: jest.fn(() => 'US'),
+    printToFile: jest.fn(async (html) => fileStore.writeCacheFile(html)),
+  };
 }

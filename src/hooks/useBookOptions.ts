@@ -1,0 +1,28 @@
+import { useMemo, useState } from 'react';
+
+import type { BookOptions } from '@/lib/book/bookOptions';
+import { getDefaultPaper } from '@/lib/book/paper';
+import { listVolumes, type Volume } from '@/lib/book/volumes';
+import { getEffectiveThemeId } from '@/lib/content/sizeComparison';
+import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
+
+import { useAppContext } from './useAppContext';
+import { useEntries } from './useEntries';
+import { useStoredData } from './useStoredData';
+
+/** `options` is `null` while the journal has no entries. */
+export function useBookOptions(view: PregnancyView) {
+  const { printer } = useAppContext().services;
+  const entries = useEntries(view.id);
+  const themeId = useStoredData(getEffectiveThemeId);
+  const units = useStoredData((data) => data.settings.units);
+  const [paper, selectPaper] = useState(() => getDefaultPaper(printer.getRegionCode()));
+  const [volumeName, setVolumeName] = useState('');
+
+  const volumes = useMemo(() => listVolumes(view, entries), [view, entries]);
+  const volume = volumes.find(({ name }) => name === volumeName) ?? volumes[0];
+  const options: BookOptions | null = volume ? { view, volume, paper, themeId, units } : null;
+  const selectVolume = ({ name }: Volume) => setVolumeName(name);
+
+  return { options, volumes, selectVolume, selectPaper };
+}

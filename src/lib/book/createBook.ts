@@ -1,0 +1,98 @@
+import type { Services } from '@/services';
+import type { CalendarDate } from '@/types/common';
+
+import { getJournalTitle } from '../pregnancy/pregnancyTitles';
+import { getExportUri } from '../storage/paths';
+import { getBookFileName } from './bookFileName';
+import type { BookOptions } from './bookOptions';
+import { buildPages } from './buildPages';
+import { renderDocument } from './html/renderDocument';
+import type { PhotoSources } from './html/renderJournalPage';
+import { inlineAssets } from './inlineAssets';
+import { inlinePhoto } from './inlinePhoto';
+import { PAPER_SIZES } from './paper';
+import { calculatePhotoByteLimit } from './photoByteLimit';
+import type { Volume } from './volumes';
+
+/** The pages are being printed once both counts are equal. */
+export interface BookProgress {
+  processedPhotoCount: number;
+  photoCount: number;
+}
+
+export interface BookFile {
+  uri: string;
+  pageCount: number;
+  /** The entry date of each photo that could not be loaded. */
+  missingPhotoDates: CalendarDate[];
+}
+
+interface JobControls {
+  signal: AbortSignal;
+  onProgress(progress: BookProgress): void;
+}
+
+/** Decodes one photo at a time, which bounds the memory. */
+async function inlinePhotos(
+  services: Services,
+  { entries }: Volume,
+  { signal, onProgress }: JobControls,
+): Promise<PhotoSources> {
+  const photos = entries.flatMap((entry) => entry.photos);
+  const maxByteCount = calculatePhotoByteLimit(entries);
+  const photoSources: PhotoSources = new Map();
+
+  onProgress({ processedPhotoCount: 0, photoCount: photos.length });
+  for (const [index, photo] of photos.entries()) {
+    const source = await inlinePhoto(services, photo, maxByteCount);
+    if (signal.aborted) break;
+    if (source) photoSources.set(photo.id, source);
+    onProgress({ processedPhotoCount: index + 1, photoCount: photos.length });
+  }
+  return photoSources;
+}
+
+function removeMissingPhotos(volume: Volume, photoSources: PhotoSources): Volume {
+  const entries = volume.entries.map((entry) => ({
+    ...entry,
+    photos: entry.photos.filter(({ id }) => photoSources.has(id)),
+  }));
+  return { ...volume, entries };
+}
+
+function listMissingPhotoDates({ entries }: Volume, photoSources: PhotoSources): CalendarDate[] {
+  return entries.flatMap(({ date, photos }) =>
+    photos.filter(({ id }) => !photoSources.has(id)).map(() => date),
+  );
+}
+
+/** Writes the PDF to the export directory. Resolves to `null`, leaving no file, when aborted. */
+export async function createBook(
+  services: Services,
+  options: BookOptions,
+  controls: JobControls,
+): Promise<BookFile | null> {
+  const { fileStore, printer } = services;
+  const { view, volume, paper } = options;
+
+  const photoSources = await inlinePhotos(services, volume, controls);
+  if (controls.signal.aborted) return null;
+
+  const pages = buildPages({ ...options, volume: removeMissingPhotos(volume, photoSources) });
+  const assetStyles = await inlineAssets(services, pages);
+  if (controls.signal.aborted) return null;
+
+  const title = getJournalTitle(view);
+  const html = renderDocument({ title, paper, pages, assetStyles, photoSources });
+  // The printer cannot be interrupted, so an abort takes effect when it has finished.
+  const printedUri = await printer.printToFile(html, PAPER_SIZES[paper]);
+  try {
+    if (controls.signal.aborted) return null;
+    const uri = getExportUri(fileStore, getBookFileName(options));
+    await fileStore.moveFile(printedUri, uri);
+    const missingPhotoDates = listMissingPhotoDates(volume, photoSources);
+    return { uri, pageCount: pages.length, missingPhotoDates };
+  } finally {
+    await fileStore.deleteFile(printedUri);
+  }
+}

@@ -1,0 +1,79 @@
+import sumBy from 'lodash/sumBy';
+import toArray from 'lodash/toArray';
+
+// Android prints with JavaScript disabled, so text cannot be measured in the document. These
+// widths, in em, are upper bounds for the bundled fonts and for usual system fonts.
+const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
+  [/[ ijl.,:;!'’]/, 0.31],
+  [/[frt]/, 0.43],
+  [/[mw]/, 0.88],
+  [/[a-z]/, 0.58],
+  [/[MW@%&]/, 1.1],
+  [/[!-~]/, 0.78],
+  [/\t/, 2.5],
+  // Accented Latin, Greek, Cyrillic, Hebrew and Arabic.
+  [/[\u0080-\u06ff]/, 0.7],
+  // Chinese, Japanese and Korean.
+  [/[\u2e80-\ud7af]/, 1.05],
+];
+const FALLBACK_CHARACTER_WIDTH = 1.3;
+
+const TOKEN_PATTERN = /\n|[^\S\n]+|\S+/g;
+const COMPLETE_SENTENCES_PATTERN = /^[\s\S]*(?:[.!?…؟।]\s|[。！？\n])/;
+/** How many lines a page may give up in order to end with a complete sentence. */
+const MAX_DEFERRED_LINE_COUNT = 3;
+
+function getCharacterWidth(character: string): number {
+  const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+  return match?.[1] ?? FALLBACK_CHARACTER_WIDTH;
+}
+
+/** In em. */
+export function estimateTextWidth(text: string): number {
+  return sumBy([...text], getCharacterWidth);
+}
+
+/** Estimates the lines of `text` for a `lineWidth` in em. Joined, they equal `text`. */
+export function estimateLines(text: string, lineWidth: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  let usedWidth = 0;
+
+  function endLine() {
+    if (line !== '') lines.push(line);
+    line = '';
+    usedWidth = 0;
+  }
+
+  function appendToken(token: string) {
+    const width = estimateTextWidth(token);
+    // White space hangs past the end of a line.
+    if (usedWidth + width > lineWidth && token.trim() !== '') endLine();
+    line += token;
+    usedWidth += width;
+    if (token === '\n') endLine();
+  }
+
+  for (const token of text.match(TOKEN_PATTERN) ?? []) {
+    if (estimateTextWidth(token) <= lineWidth) {
+      appendToken(token);
+    } else {
+      endLine();
+      // Unlike the spread operator, `toArray` keeps an emoji sequence together.
+      toArray(token).forEach(appendToken);
+    }
+  }
+  endLine();
+  return lines;
+}
+
+/** The text of at most `lineCount` of `lines`. It ends with a sentence if one ends nearby. */
+export function takeLines(lines: string[], lineCount: number): string {
+  const text = lines.slice(0, lineCount).join('');
+  if (lines.length <= lineCount) return text;
+  const minLength = lines
+    .slice(0, Math.max(1, lineCount - MAX_DEFERRED_LINE_COUNT))
+    .join('').length;
+  const sentences = COMPLETE_SENTENCES_PATTERN.exec(text)?.[0] ?? '';
+  return sentences.length >= minLength ? sentences : text;
+}
