@@ -1,5 +1,6 @@
 /** A cache copy of a picked file. The caller deletes it. */
 export interface PickedPhoto {
+  /** Empty when the picker made no copy. */
   uri: string;
   fileName: string | null;
   /** Not positive when the picker could not read the file. */

@@ -12,8 +12,8 @@ import { Icon } from './Icon';
 
 interface PhotoImageProps {
   photo: Photo;
-  /** Lists use thumbnails only. */
-  resolution?: 'thumbnail' | 'full';
+  /** Lists use thumbnails only. `full` is decoded at the size of the box, `zoomable` at its own. */
+  resolution?: 'thumbnail' | 'full' | 'zoomable';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,7 +21,7 @@ interface PhotoImageProps {
 export function PhotoImage({ photo, resolution = 'thumbnail', style }: PhotoImageProps) {
   const styles = useStyles();
   const { fileStore } = useAppContext().services;
-  const getUri = resolution === 'full' ? getPhotoUri : getThumbnailUri;
+  const getUri = resolution === 'thumbnail' ? getThumbnailUri : getPhotoUri;
   const uri = getUri(fileStore, photo.fileName);
   // A list recycles this component for other photos, so the state names the URI that failed.
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -39,7 +39,9 @@ export function PhotoImage({ photo, resolution = 'thumbnail', style }: PhotoImag
         <Image
           source={{ uri }}
           accessibilityLabel=""
-          recyclingKey={uri}
+          // The thumbnail stays visible while another resolution of the same photo loads.
+          recyclingKey={photo.fileName}
+          allowDownscaling={resolution !== 'zoomable'}
           // The disk cache would keep a copy of a deleted photo.
           cachePolicy="memory"
           draggable={false}

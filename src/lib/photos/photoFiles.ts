@@ -2,7 +2,20 @@ import type { FileStore } from '@/services/fileStore';
 import type { Photo } from '@/types/journal';
 
 import { getPhotoUri, getThumbnailUri } from '../storage/paths';
-import type { PreparedPhoto } from './preparePhoto';
+import { copyFile, deleteCacheFiles } from './fileOperations';
+import { getLocalDate, type LocalTime } from './localTime';
+
+/** A photo whose two files are encoded and still in the cache. */
+export interface PreparedPhoto {
+  photo: Photo;
+  imageUri: string;
+  thumbnailUri: string;
+}
+
+/** Starts with the capture day, so Recovery can order the files without their records. */
+export function createPhotoFileName(photoId: string, takenAt: LocalTime): string {
+  return `${getLocalDate(takenAt)}_${photoId}.jpg`;
+}
 
 /**
  * Moves the files from the cache to the document directory. Call it in the same `database.write`
@@ -13,8 +26,25 @@ export async function storePhotoFiles(
   prepared: PreparedPhoto,
 ): Promise<void> {
   const { fileName } = prepared.photo;
-  await fileStore.moveFile(prepared.imageUri, getPhotoUri(fileStore, fileName));
-  await fileStore.moveFile(prepared.thumbnailUri, getThumbnailUri(fileStore, fileName));
+  try {
+    await fileStore.moveFile(prepared.imageUri, getPhotoUri(fileStore, fileName));
+    await fileStore.moveFile(prepared.thumbnailUri, getThumbnailUri(fileStore, fileName));
+  } catch (error) {
+    await deleteCacheFiles(fileStore, [prepared.imageUri, prepared.thumbnailUri]);
+    throw error;
+  }
+}
+
+/** Like `storePhotoFiles`, call it in the `database.write` that stores the record. */
+export async function copyPhotoFiles(
+  fileStore: FileStore,
+  source: Photo,
+  destination: Photo,
+): Promise<void> {
+  for (const getUri of [getPhotoUri, getThumbnailUri]) {
+    const sourceUri = getUri(fileStore, source.fileName);
+    await copyFile(fileStore, sourceUri, getUri(fileStore, destination.fileName));
+  }
 }
 
 /** Never rejects: `runMaintenance` removes the remaining files at the next launch. */

@@ -21,7 +21,8 @@ const COPY_OPTIONS: ImagePickerOptions = {
 
 function toPickedPhotos(result: ImagePickerResult): PickedPhoto[] {
   return (result.assets ?? []).map((asset) => ({
-    uri: asset.uri,
+    // Android returns the original's URI for a file of unknown type. It must never be deleted.
+    uri: asset.uri.startsWith('content:') ? '' : asset.uri,
     fileName: asset.fileName ?? null,
     width: asset.width,
     height: asset.height,
@@ -46,6 +47,8 @@ export const nativePhotoPicker: PhotoPicker = {
 
   async getPendingPhotos() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? toPickedPhotos(result) : [];
+    if (!result) return [];
+    if ('code' in result) throw new Error(`${result.code}: ${result.message}`);
+    return toPickedPhotos(result);
   },
 };

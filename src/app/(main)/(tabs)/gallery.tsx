@@ -1,0 +1,8 @@
+import { GalleryScreen } from '@/components/gallery/GalleryScreen';
+import { NoPregnancyScreen } from '@/components/shell/NoPregnancyScreen';
+import { useActivePregnancyView } from '@/hooks/usePregnancy';
+
+export default function GalleryRoute() {
+  const view = useActivePregnancyView();
+  return view ? <GalleryScreen key={view.id} view={view} /> : <NoPregnancyScreen title="Gallery" />;
+}

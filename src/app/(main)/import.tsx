@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+
+import { ImportScreen } from '@/components/import/ImportScreen';
+import { useActivePregnancyView } from '@/hooks/usePregnancy';
+
+export default function ImportRoute() {
+  const view = useActivePregnancyView();
+  return view ? <ImportScreen key={view.id} view={view} /> : <Redirect href="/journal" />;
+}
