@@ -17,9 +17,10 @@ export default function WhenToCallRoute() {
       <SurfaceCard tone="teal">
         <IllustratedText
           illustration="telephone"
-          title="Your doctor or midwife wants to hear from you"
-          message={warningSigns.introduction}
+          title="If in doubt, call"
+          message="Your doctor or midwife would rather hear from you."
         />
+        <AppText variant="caption">{warningSigns.introduction}</AppText>
       </SurfaceCard>
       {groups.map(({ id, title, advice, signs }) => {
         const isEmergency = id === 'emergency';

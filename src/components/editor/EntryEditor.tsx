@@ -21,6 +21,8 @@ import { EditorPhotosCard } from './EditorPhotosCard';
 
 export function EntryEditor({ view, initialDraft }: { view: PregnancyView; initialDraft: Draft }) {
   const entry = useEntry(initialDraft.entryId);
+  // Both are fixed on mount, so the screen does not change while it closes after a save.
+  const [isNew] = useState(!entry);
   const [isRestoredDraft] = useState(() => hasDraftChanges(initialDraft, entry));
   const { form, draftPhotos, saveAction, deleteAction, errorMessage } = useEntryEditor(
     view,
@@ -33,11 +35,11 @@ export function EntryEditor({ view, initialDraft }: { view: PregnancyView; initi
     <FormScreen
       header={
         <PageHeader
-          title={entry ? 'Edit entry' : 'New entry'}
+          title={isNew ? 'New entry' : 'Edit entry'}
           actions={
             <>
-              {!entry && <WeekTag view={view} date={date} />}
-              {entry && (
+              {isNew && <WeekTag view={view} date={date} />}
+              {!isNew && (
                 <IconButton
                   icon="trash-2"
                   label="Delete entry"

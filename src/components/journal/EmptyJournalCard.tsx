@@ -17,14 +17,15 @@ interface EmptyJournalCardProps {
 }
 
 export function EmptyJournalCard({ view, week, filter }: EmptyJournalCardProps) {
+  const isCompact = useIsCompactLayout();
   return (
     <SurfaceCard>
-      <IllustrationBadge source="open-notebook" size={useIsCompactLayout() ? 72 : 132} />
+      <IllustrationBadge source="open-notebook" size={isCompact ? 72 : 132} />
       <Column>
-        <AppText role="heading" variant="headline" align="center">
+        <AppText role="heading" variant={isCompact ? 'heading' : 'headline'} align="center">
           {formatEmptyTitle('entries', filter)}
         </AppText>
-        {!view.isArchived && (
+        {!view.isArchived && !isCompact && (
           <AppText color="textMuted" align="center">
             A few words or one photo is plenty.
           </AppText>

@@ -67,7 +67,8 @@ function EntryPhoto({ entry, photo, index, isFullWidth }: EntryPhotoProps) {
 export function EntryPage({ view, entry }: { view: PregnancyView; entry: Entry }) {
   const insets = useSafeAreaInsets();
   // With an odd count the first photo spans both columns, so the grid has no empty cell.
-  const isFullWidth = (index: number) => index === 0 && entry.photos.length % 2 === 1;
+  const isFullWidth = (index: number) =>
+    entry.photos.length <= 2 || (index === 0 && entry.photos.length % 2 === 1);
   const openEditor = () => router.navigate({ pathname: '/editor', params: { entryId: entry.id } });
 
   return (

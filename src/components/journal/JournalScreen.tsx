@@ -1,25 +1,20 @@
-import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useEntries } from '@/hooks/useEntries';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { formatJournalCounts } from '@/lib/journal/journalCounts';
-import { getJournalTitle } from '@/lib/pregnancy/pregnancyTitles';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { JournalFilter } from '@/types/journal';
 
 import { AddEntryButton } from './AddEntryButton';
 import { DraftBanner } from './DraftBanner';
 import { FilterBar } from './FilterBar';
-import { openBook } from './journalRoutes';
+import { JournalHeader } from './JournalHeader';
 import { SearchBar } from './SearchBar';
 import { SearchResults, Timeline } from './Timeline';
 
@@ -28,19 +23,6 @@ interface JournalScreenProps {
   filter: JournalFilter;
   onFilterChange(filter: JournalFilter): void;
   initialEntryId?: string;
-}
-
-function ImportButton() {
-  const props = {
-    label: 'Import photos',
-    icon: 'download',
-    onPress: () => router.navigate('/import'),
-  } as const;
-  return useIsCompactLayout() ? (
-    <IconButton {...props} color="teal" />
-  ) : (
-    <ActionButton {...props} variant="tonal" size="small" />
-  );
 }
 
 export function JournalScreen({
@@ -53,24 +35,20 @@ export function JournalScreen({
   // `null` while the search bar is closed.
   const [query, setQuery] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query?.trim());
+  // On a narrow screen the filter chips need the whole row.
+  const isCompact = useIsCompactLayout();
+  const searchButton = query === null && (
+    <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
+  );
 
   return (
     <ScreenFrame>
-      <PageHeader
-        navigation={view.isArchived ? 'back' : 'none'}
-        caption={formatJournalCounts(entries)}
-        title={getJournalTitle(view)}
-        actions={
-          view.isArchived ? (
-            <IconButton icon="book-open" label="Make a book" onPress={() => openBook(view.id)} />
-          ) : (
-            <ImportButton />
-          )
-        }
-      />
+      <JournalHeader view={view} entries={entries}>
+        {isCompact && searchButton}
+      </JournalHeader>
       {query === null ? (
         <FilterBar view={view} filter={filter} onChange={onFilterChange}>
-          <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
+          {!isCompact && searchButton}
         </FilterBar>
       ) : (
         <SearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />

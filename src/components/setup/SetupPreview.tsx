@@ -36,7 +36,7 @@ export function SetupPreview({ lmpDate }: { lmpDate: CalendarDate | null }) {
         <IllustratedText
           illustration="calendar"
           title="One date is enough"
-          message="Your week and due date will appear here."
+          message="We’ll work out your week and your due date from it."
         />
       )}
     </SurfaceCard>

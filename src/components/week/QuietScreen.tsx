@@ -26,7 +26,7 @@ export function QuietScreen({ view }: { view: PregnancyView }) {
         <EmptyView
           illustration="forget-me-not"
           title="Take all the time you need"
-          message="Weekly updates have stopped. Your words and photos are here whenever you want them."
+          message="Weekly updates have stopped. Your words and photos are safe here."
         />
       ) : (
         <EmptyView

@@ -44,6 +44,7 @@ export function SizeCard({ week, currentWeek, babyName, onWeekChange }: SizeCard
   );
 
   const swipeGesture = Gesture.Pan()
+    .withTestId('weekSwipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])

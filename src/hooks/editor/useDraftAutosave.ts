@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { describeError } from '@/lib/errors';
-import { saveDraft } from '@/lib/journal/drafts';
+import { discardDraft, saveDraft } from '@/lib/journal/drafts';
+import { listUnsavedDrafts } from '@/lib/journal/findDraft';
 import type { Draft } from '@/types/journal';
 
 import { useAppContext } from '../useAppContext';
@@ -36,21 +37,30 @@ export function useDraftAutosave({ getValues, subscribe }: UseFormReturn<Draft>)
   );
 
   useEffect(() => {
+    async function closeDraft() {
+      await scheduleSave.flush();
+      const { entryId, pregnancyId } = getValues();
+      const unsavedDrafts = listUnsavedDrafts(context.database.getData(), pregnancyId);
+      if (!unsavedDrafts.some((draft) => draft.entryId === entryId))
+        await discardDraft(context, entryId);
+    }
+
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: () => void scheduleSave(),
     });
     return () => {
       unsubscribe();
-      void scheduleSave.flush();
+      // A draft without changes that cannot be deleted is never shown.
+      closeDraft().catch(() => {});
     };
-  }, [subscribe, scheduleSave]);
+  }, [context, getValues, subscribe, scheduleSave]);
 
   useAppStateListener(() => void scheduleSave.flush());
 
   return {
     errorMessage,
-    /** Writes a pending change now. Call it before deleting the draft, which a later write would undo. */
+    /** Writes a pending change now. Call it before deleting the draft. */
     flushDraft: async () => scheduleSave.flush(),
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { MAX_EDITOR_PHOTO_COUNT } from '@/constants/limits';
@@ -31,6 +31,7 @@ export function useDraftPhotos(
   const photos = getDraftPhotos({ addedPhotos, removedPhotoIds }, entry);
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const additionRef = useRef(Promise.resolve());
 
   const reportError = (message: string) => setErrorMessages((messages) => [...messages, message]);
 
@@ -54,7 +55,7 @@ export function useDraftPhotos(
     }
   }
 
-  const addAction = useAction(async (source: EditorPhotoSource) => {
+  async function pickAndAddPhotos(source: EditorPhotoSource) {
     setErrorMessages([]);
     setIsCameraDenied(false);
     form.setValue('pendingPhotoSource', source);
@@ -68,6 +69,11 @@ export function useDraftPhotos(
     }
     form.setValue('pendingPhotoSource', null);
     await flushDraft();
+  }
+
+  const addAction = useAction((source: EditorPhotoSource) => {
+    additionRef.current = pickAndAddPhotos(source);
+    return additionRef.current;
   });
 
   return {
@@ -76,6 +82,7 @@ export function useDraftPhotos(
     isCameraDenied,
     isAdding: addAction.isRunning,
     addPhotos: addAction.run,
+    waitForAddition: () => additionRef.current,
     removePhoto: (photoId: string) =>
       form.setValue('removedPhotoIds', [...form.getValues('removedPhotoIds'), photoId]),
   };

@@ -35,7 +35,8 @@ export function useEntryEditor(view: PregnancyView, entry: Entry | undefined, in
   const autosave = useDraftAutosave(form);
   const draftPhotos = useDraftPhotos(form, entry, autosave.flushDraft);
 
-  const disableExitGuard = useExitGuard(hasChanges, async () => {
+  const disableExitGuard = useExitGuard(hasChanges || draftPhotos.isAdding, async () => {
+    await draftPhotos.waitForAddition();
     await autosave.flushDraft();
     await discardDraft(context, initialDraft.entryId);
   });
