@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, pressButton } from '../support/app';
+import { createPregnancyContext } from '../support/builders';
+
+it.each([
+  '/unknown',
+  '/entry/unknown',
+  '/editor?entryId=unknown',
+  '/pregnancies/unknown',
+  '/setup?pregnancyId=unknown',
+])('%s offers a way back to This Week', async (url) => {
+  await launchApp((await createPregnancyContext()).services, url);
+  await pressButton('Go back');
+  expect(screen.getByText('a lemon')).toBeOnTheScreen();
+});
+
+it('offers a way back to This Week after a rendering error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await launchApp((await createPregnancyContext()).services);
+  services.device.createId = () => {
+    throw new Error('Injected failure');
+  };
+
+  await pressButton('Write entry');
+  await pressButton('Back to Plumlet');
+
+  expect(screen.getByText('a lemon')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
