@@ -5,27 +5,22 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 
 interface FieldContainerProps {
   label: string;
-  /** Shown opposite the label, such as a character count. */
-  detail?: ReactNode;
   error?: string;
   children: ReactNode;
 }
 
 /** The label above and the error beneath an input. */
-export function FieldContainer({ label, detail, error, children }: FieldContainerProps) {
+export function FieldContainer({ label, error, children }: FieldContainerProps) {
   useAnnouncement(error);
   return (
     <Column gap="xs">
-      <Row justify="space-between" gap="sm">
-        <AppText variant="caption" color="textMuted">
-          {label}
-        </AppText>
-        {detail}
-      </Row>
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
       {children}
       {error !== undefined && (
         <AppText role="alert" variant="caption" color="error">

@@ -24,11 +24,7 @@ function CharacterCount({ text, limit }: { text: string; limit: number }) {
   const characterCount = countCharacters(text);
   if (characterCount < limit * COUNTER_THRESHOLD) return null;
   return (
-    <AppText
-      variant="caption"
-      color={characterCount > limit ? 'error' : 'textMuted'}
-      style={{ flexShrink: 0 }}
-    >
+    <AppText variant="caption" color={characterCount > limit ? 'error' : 'textMuted'} align="right">
       {characterCount.toLocaleString()} / {limit.toLocaleString()}
     </AppText>
   );
@@ -41,13 +37,7 @@ export function TextField({ label, error, characterLimit, style, ...props }: Tex
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <FieldContainer
-      label={label}
-      error={error}
-      detail={
-        characterLimit !== undefined && <CharacterCount text={props.value} limit={characterLimit} />
-      }
-    >
+    <FieldContainer label={label} error={error}>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -65,6 +55,7 @@ export function TextField({ label, error, characterLimit, style, ...props }: Tex
           style,
         ]}
       />
+      {characterLimit !== undefined && <CharacterCount text={props.value} limit={characterLimit} />}
     </FieldContainer>
   );
 }
@@ -77,7 +68,7 @@ export const useTextInputStyles = createStylesHook((colors) => ({
     color: colors.text,
   },
   multiline: {
-    minHeight: 190,
+    minHeight: 150,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     lineHeight: TYPE_SCALE.body.lineHeight,

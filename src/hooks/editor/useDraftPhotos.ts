@@ -58,6 +58,7 @@ export function useDraftPhotos(
   async function pickAndAddPhotos(source: EditorPhotoSource) {
     setErrorMessages([]);
     setIsCameraDenied(false);
+    form.clearErrors('body');
     form.setValue('pendingPhotoSource', source);
     await flushDraft();
     try {

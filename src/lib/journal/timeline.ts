@@ -51,8 +51,7 @@ export function buildTimelineRows(
   const weeks = listWeeks(FIRST_WEEK, view.lastTimelineWeek).filter((week) =>
     isWeekInFilter(week, filter),
   );
-  const initialWeek =
-    !view.isArchived && weeks.includes(view.lastReachedWeek) ? view.lastReachedWeek : weeks[0];
+  const initialWeek = weeks.includes(view.lastReachedWeek) ? view.lastReachedWeek : weeks[0];
   const rows: TimelineRow[] = [];
 
   for (const week of weeks) {
@@ -85,15 +84,17 @@ function isHeaderRow(row: TimelineRow | undefined): boolean {
   return row !== undefined && ['trimester', 'week', 'birth', 'uncountedHeader'].includes(row.type);
 }
 
-/** The row of `entryId`, else the current week, else the first row, with the headers above it. */
+/**
+ * The row of `entryId` or of an archived journal's first entry, else the current week, else the
+ * first row. The headers directly above that row are included.
+ */
 export function findInitialRowIndex(
   view: PregnancyView,
   rows: TimelineRow[],
   entryId?: string,
 ): number {
-  if (view.isArchived) return 0;
   const candidateIndexes = [
-    rows.findIndex((row) => row.type === 'entry' && row.entry.id === entryId),
+    rows.findIndex((row) => row.type === 'entry' && (view.isArchived || row.entry.id === entryId)),
     rows.findIndex((row) => row.type === 'week' && row.week === view.lastReachedWeek),
   ];
   let index = candidateIndexes.find((candidate) => candidate >= 0) ?? 0;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPregnancy } from '../../../test/support/builders';
 import { addDays } from '../dates/calendarDate';

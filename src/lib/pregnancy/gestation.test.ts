@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setCurrentTime } from '../../../test/support/clock';
 import { addDays, countDaysBetween, getToday } from '../dates/calendarDate';
