@@ -39,7 +39,7 @@ export function ImportIntro({ view, errorMessage, isPicking, onPick }: ImportInt
       <EmptyView
         illustration="photo-prints"
         title="Bring in your photos"
-        message="Choose as many as you like. Each one finds its own day in your journal."
+        message="Choose lots at once. Each one finds its own day in your journal."
       />
       <EntranceView>
         <ListGroup>
@@ -58,7 +58,7 @@ export function ImportIntro({ view, errorMessage, isPicking, onPick }: ImportInt
           <ListRow
             icon="lock"
             tone="rose"
-            title="Only on this phone"
+            title="Nothing is uploaded"
             description="Your originals stay as they are."
           />
         </ListGroup>

@@ -26,7 +26,7 @@ export function ImportProgress({ job, isStopping, onStop }: ImportProgressProps)
       footer={
         <ActionButton
           label="Stop"
-          icon="square"
+          icon="stop-circle"
           variant="neutral"
           size="large"
           isLoading={isStopping}

@@ -11,18 +11,19 @@ import type { ImportResult, StoredResult } from '@/lib/import/importJob';
 
 import { ResultThumbnail, SelectableThumbnail } from './ResultThumbnail';
 
-const DATE_PREFIXES = {
-  imported: 'Taken',
-  outOfRange: 'Taken',
-  undated: 'Placed on',
-  redated: 'Moved to',
-  duplicate: 'In your entry for',
-};
-
 function describeResult(result: ImportResult): string {
-  if (result.status === 'failed') return result.reason;
-  const dateStyle = result.status === 'outOfRange' ? 'shortWithYear' : 'short';
-  return `${DATE_PREFIXES[result.status]} ${formatDate(result.date, dateStyle)}`;
+  switch (result.status) {
+    case 'failed':
+      return result.reason;
+    case 'undated':
+      return `On ${formatDate(result.date, 'short')} for now`;
+    case 'redated':
+      return `Now on ${formatDate(result.date, 'short')}`;
+    case 'duplicate':
+      return `In your entry for ${formatDate(result.date, 'short')}`;
+    default:
+      return `Taken ${formatDate(result.date, 'shortWithYear')}`;
+  }
 }
 
 interface ResultRowProps {

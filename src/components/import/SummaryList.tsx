@@ -25,14 +25,16 @@ function SummaryHeadline({ job }: { job: ImportJob }) {
   useAnnouncement(headline);
   return (
     <EntranceView>
-      <Column gap="xs" style={styles.headline}>
+      <Column gap="lg" style={styles.headline}>
         <PhotoStack job={job} />
-        <AppText role="heading" variant="headline" align="center">
-          {headline}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {formatImportDetail(job)}
-        </AppText>
+        <Column gap="xs">
+          <AppText role="heading" variant="headline" align="center">
+            {headline}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {formatImportDetail(job)}
+          </AppText>
+        </Column>
       </Column>
     </EntranceView>
   );
