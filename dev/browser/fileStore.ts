@@ -6,6 +6,19 @@ import { getDevOption } from './devOptions';
 
 const files = createStore('plumlet-files', 'files');
 
+// IndexedDB copies the whole file on each append, which is too slow for an archive. Cache files need
+// not survive a reload, so their parts stay in memory until the file is moved or deleted.
+const appendedFiles = new Map<string, Blob[]>();
+
+async function findBlob(uri: string): Promise<Blob | undefined> {
+  const parts = appendedFiles.get(uri);
+  return parts ? new Blob(parts) : get<Blob>(uri, files);
+}
+
+function assertDiskSpace() {
+  if (getDevOption('disk') === 'full') throw new Error('ENOSPC (No space left on device)');
+}
+
 /** Resolves once `public/fileServer.js` handles this page's requests. */
 export async function startFileServer(): Promise<void> {
   const { serviceWorker } = navigator;
@@ -21,13 +34,13 @@ export async function startFileServer(): Promise<void> {
 /** Reads a stored file or a bundled asset. */
 export async function readBlob(uri: string): Promise<Blob> {
   if (!uri.startsWith('/files/')) return (await fetch(uri)).blob();
-  const blob = await get<Blob>(uri, files);
+  const blob = await findBlob(uri);
   if (!blob) throw new Error(`No file exists at uri ${uri}`);
   return blob;
 }
 
 export async function writeBlob(uri: string, blob: Blob): Promise<void> {
-  if (getDevOption('disk') === 'full') throw new Error('ENOSPC (No space left on device)');
+  assertDiskSpace();
   await set(uri, blob, files);
 }
 
@@ -66,7 +79,7 @@ export const browserFileStore: FileStore = {
     return uris.map((uri) => String(uri).slice(directoryUri.length));
   },
 
-  getFileSize: async (uri) => (await get<Blob>(uri, files))?.size ?? null,
+  getFileSize: async (uri) => (await findBlob(uri))?.size ?? null,
 
   async calculateHash(uri) {
     const bytes = await (await readBlob(uri)).arrayBuffer();
@@ -85,20 +98,31 @@ export const browserFileStore: FileStore = {
   writeText: (uri, text) => writeBlob(uri, new Blob([text])),
 
   async appendBytes(uri, bytes) {
-    const blob = (await get<Blob>(uri, files)) ?? new Blob();
-    await writeBlob(uri, new Blob([blob, bytes.slice()]));
+    if (uri.startsWith(browserFileStore.documentDirectory)) {
+      return writeBlob(uri, new Blob([(await findBlob(uri)) ?? '', bytes.slice()]));
+    }
+    assertDiskSpace();
+    const parts = appendedFiles.get(uri) ?? [];
+    parts.push(new Blob([bytes.slice()]));
+    appendedFiles.set(uri, parts);
   },
 
   async moveFile(sourceUri, destinationUri) {
     await writeBlob(destinationUri, await readBlob(sourceUri));
-    await del(sourceUri, files);
+    await browserFileStore.deleteFile(sourceUri);
   },
 
-  deleteFile: (uri) => del(uri, files),
+  async deleteFile(uri) {
+    if (!appendedFiles.delete(uri)) await del(uri, files);
+  },
 
-  deleteDirectory: (directoryUri) =>
-    files('readwrite', (store) => {
+  async deleteDirectory(directoryUri) {
+    for (const uri of appendedFiles.keys()) {
+      if (uri.startsWith(directoryUri)) appendedFiles.delete(uri);
+    }
+    await files('readwrite', (store) => {
       store.delete(getDirectoryRange(directoryUri));
       return promisifyRequest(store.transaction);
-    }),
+    });
+  },
 };

@@ -1,26 +1,17 @@
-import { ActionButton } from '@/components/ui/ActionButton';
-import { EmptyView } from '@/components/ui/EmptyView';
-import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
-import { useAppContext } from '@/hooks/useAppContext';
+import { useState } from 'react';
+
+import { RecoveryScreen } from '@/components/recovery/RecoveryScreen';
+import { RepairReportScreen } from '@/components/recovery/RepairReportScreen';
+import { ResetScreen } from '@/components/recovery/ResetScreen';
+import type { RepairReport } from '@/lib/recovery/repairJournal';
 
 export default function RecoveryRoute() {
-  const { database } = useAppContext();
-  const reloadAction = useAction(() => database.load());
+  const [report, setReport] = useState<RepairReport | null>(null);
+  const [isResetRequested, setIsResetRequested] = useState(false);
 
+  if (report) return <RepairReportScreen report={report} onLoadFailure={() => setReport(null)} />;
+  if (isResetRequested) return <ResetScreen onCancel={() => setIsResetRequested(false)} />;
   return (
-    <Screen>
-      <EmptyView
-        illustration="mended-notebook"
-        title="Your journal didn’t open"
-        message="Nothing has been changed or deleted."
-      >
-        <ActionButton
-          label="Try again"
-          isLoading={reloadAction.isRunning}
-          onPress={reloadAction.run}
-        />
-      </EmptyView>
-    </Screen>
+    <RecoveryScreen onRepaired={setReport} onResetRequested={() => setIsResetRequested(true)} />
   );
 }

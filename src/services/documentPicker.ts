@@ -1,4 +1,4 @@
 export interface DocumentPicker {
-  /** Resolves to the URI of a readable file, or to `null` when the user cancels. */
+  /** Resolves to the URI of a cache copy that the caller deletes, or to `null` on cancel. */
   pickFile(): Promise<string | null>;
 }

@@ -14,6 +14,7 @@ export interface FileStore {
   readBytes(uri: string, offset: number, length: number): Promise<Uint8Array>;
   /** Never leaves partial content at `uri`. */
   writeText(uri: string, text: string): Promise<void>;
+  /** Creates the file when it does not exist. An interruption can leave partial content. */
   appendBytes(uri: string, bytes: Uint8Array): Promise<void>;
   /** Replaces an existing destination. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;

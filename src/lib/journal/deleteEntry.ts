@@ -16,7 +16,8 @@ export async function deleteJournalRecords(
     ...drafts.map((data) => ({ kind: 'draft' as const, data })),
     ...entries.map((data) => ({ kind: 'entry' as const, data })),
   ]);
-  await deletePhotoFiles(fileStore, listReferencedPhotos({ entries, drafts }));
+  const photos = listReferencedPhotos({ entries, drafts });
+  await deletePhotoFiles(fileStore, writer.filterUnreferencedPhotos(photos));
 }
 
 export function deleteEntry({ database, services }: AppContext, entryId: string): Promise<void> {

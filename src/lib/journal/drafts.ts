@@ -7,12 +7,25 @@ import { UserFacingError } from '../errors';
 import { deletePhotoFiles, storePhotoFiles } from '../photos/photoFiles';
 import { preparePhoto } from '../photos/preparePhoto';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
+import { combinePhotos } from '../storage/storedData';
 import { getDraftPhotos } from './draftRules';
+
+/**
+ * `draft` can be a snapshot from before `addPhotoToDraft` stored a photo. Only `removedPhotoIds`
+ * removes a photo, so one that the snapshot lacks is kept.
+ */
+export function includeStoredPhotos(draft: Draft, storedDrafts: Draft[]): Draft {
+  const storedDraft = storedDrafts.find(({ entryId }) => entryId === draft.entryId);
+  return {
+    ...draft,
+    addedPhotos: combinePhotos(draft.addedPhotos, storedDraft?.addedPhotos ?? []),
+  };
+}
 
 export function saveDraft({ database }: AppContext, draft: Draft): Promise<void> {
   return database.write(async (writer, data) => {
     getWritablePregnancy(data.pregnancyList, draft.pregnancyId);
-    await writer.putRecord({ kind: 'draft', data: draft });
+    await writer.putRecord({ kind: 'draft', data: includeStoredPhotos(draft, data.drafts) });
   });
 }
 
@@ -36,7 +49,7 @@ export async function addPhotoToDraft(
     await database.write(async (writer, { pregnancyList, drafts }) => {
       getWritablePregnancy(pregnancyList, draft.pregnancyId);
       const latestDraft = drafts.find(({ entryId }) => entryId === draft.entryId) ?? draft;
-      const addedPhotos = [...draft.addedPhotos, prepared.photo];
+      const addedPhotos = [...includeStoredPhotos(draft, drafts).addedPhotos, prepared.photo];
       await storePhotoFiles(services.fileStore, prepared);
       await writer.putRecord({ kind: 'draft', data: { ...latestDraft, addedPhotos } });
     });
@@ -47,15 +60,12 @@ export async function addPhotoToDraft(
   }
 }
 
-/** Deletes the draft and those of its photos that no entry contains. */
+/** Deletes the draft and those of its photos that no other record refers to. */
 export function discardDraft({ database, services }: AppContext, entryId: string): Promise<void> {
-  return database.write(async (writer, { drafts, entries }) => {
+  return database.write(async (writer, { drafts }) => {
     const draft = drafts.find((candidate) => candidate.entryId === entryId);
     if (!draft) return;
-    const unsavedPhotos = draft.addedPhotos.filter(
-      (photo) => !entries.some((entry) => entry.photos.some(({ id }) => id === photo.id)),
-    );
     await writer.deleteRecords([{ kind: 'draft', data: draft }]);
-    await deletePhotoFiles(services.fileStore, unsavedPhotos);
+    await deletePhotoFiles(services.fileStore, writer.filterUnreferencedPhotos(draft.addedPhotos));
   });
 }

@@ -6,7 +6,7 @@ import { createTimestamp } from '../dates/timestamp';
 import { deletePhotoFiles } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import { createDraftInputSchema, getDraftPhotos } from './draftRules';
-import { discardDraft } from './drafts';
+import { discardDraft, includeStoredPhotos } from './drafts';
 
 function applyDraft(draft: Draft, previousEntry: Entry | undefined): Entry {
   const updatedAt = createTimestamp(previousEntry?.updatedAt);
@@ -28,7 +28,7 @@ export async function saveEntry(context: AppContext, draft: Draft): Promise<Entr
     const view = getWritablePregnancy(data.pregnancyList, draft.pregnancyId);
     const previousEntry = data.entries.find(({ id }) => id === draft.entryId);
     const entry = applyDraft(
-      createDraftInputSchema(view, previousEntry).parse(draft),
+      createDraftInputSchema(view, previousEntry).parse(includeStoredPhotos(draft, data.drafts)),
       previousEntry,
     );
 
@@ -38,7 +38,10 @@ export async function saveEntry(context: AppContext, draft: Draft): Promise<Entr
       const removedPhotos = previousEntry.photos.filter(({ id }) =>
         draft.removedPhotoIds.includes(id),
       );
-      await deletePhotoFiles(context.services.fileStore, removedPhotos);
+      await deletePhotoFiles(
+        context.services.fileStore,
+        writer.filterUnreferencedPhotos(removedPhotos),
+      );
     } else {
       trackEvent(context, 'entry_created');
     }

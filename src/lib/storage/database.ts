@@ -20,6 +20,8 @@ export interface Database {
   getData(): StoredData;
   /** `beforeLoad` has exclusive access to storage, also after a failed load. */
   load(beforeLoad?: () => Promise<void>): Promise<void>;
+  /** Exclusive access to storage with no load afterwards. Rejects unless the last load failed. */
+  accessRawStorage<Result>(operation: () => Promise<Result>): Promise<Result>;
   /**
    * Rejects unless the last load succeeded. `data` is the state when `operation` starts.
    * `operation` must not call `write` or `load`, which would wait for it forever.
@@ -35,6 +37,15 @@ function publishWrites(writer: RecordWriter, store: StoreApi<DatabaseState>): Re
     async putRecord(record) {
       await writer.putRecord(record);
       store.setState(({ data }) => ({ data: upsertRecords(data, [record]) }));
+    },
+    async putRecords(records) {
+      const previousRecords = new Set(writer.listRecords());
+      try {
+        await writer.putRecords(records);
+      } finally {
+        const committed = writer.listRecords().filter((record) => !previousRecords.has(record));
+        store.setState(({ data }) => ({ data: upsertRecords(data, committed) }));
+      }
     },
     async deleteRecords(records) {
       await writer.deleteRecords(records);
@@ -73,6 +84,15 @@ export function createDatabase(services: StorageServices & Pick<Services, 'devic
           failure: null,
           data: upsertRecords(emptyData, result.records),
         });
+      }),
+
+    accessRawStorage: (operation) =>
+      enqueueTask(async () => {
+        const { status } = store.getState();
+        if (status !== 'failed') {
+          throw new Error(`Database status must be failed for raw access, received ${status}`);
+        }
+        return operation();
       }),
 
     write: (operation) =>

@@ -6,7 +6,7 @@ import {
   getRecordKey,
   KEY_PREFIX,
   NewerSchemaError,
-  parseRecord,
+  tryParseRecord,
   type StoredRecord,
 } from './records';
 import { listReplicas, type Replica } from './replicas';
@@ -29,10 +29,13 @@ export async function listRecordKeys(keyValueStore: KeyValueStore): Promise<stri
 async function readRecords(keyValueStore: KeyValueStore): Promise<StoredRecord[]> {
   const keys = await listRecordKeys(keyValueStore);
   if (keys.length === 0) return [];
-  return (await keyValueStore.multiGet(keys)).map(([key, text]) => {
-    if (text === null) throw new Error(`No value is stored for key ${key}`);
-    return parseRecord(text);
-  });
+  // Every value is parsed, so that an invalid record cannot hide one of a newer version.
+  const values = await keyValueStore.multiGet(keys);
+  const records = values.flatMap(([key, text]) => tryParseRecord(key, text) ?? []);
+  if (records.length < keys.length) {
+    throw new Error(`Expected ${keys.length} valid records, received ${records.length}`);
+  }
+  return records;
 }
 
 /** A replica is written after its record, so a newer replica means that the store lost a write. */

@@ -1,13 +1,29 @@
+import chunk from 'lodash/chunk';
+
+import type { Photo } from '@/types/journal';
+
 import type { LoadedRecords, StorageServices } from './loadRecords';
 import { getRecordKey, serializeRecord, type DataRecord, type StoredRecord } from './records';
 import { getReplicaFileUri, isReplicated } from './replicas';
 
+const WRITE_BATCH_SIZE = 200;
+
 export interface RecordWriter {
+  listRecords(): StoredRecord[];
+  /** Those of `photos` whose file no stored entry or draft refers to. */
+  filterUnreferencedPhotos(photos: Photo[]): Photo[];
   /** Commits with one write to the key-value store. */
   putRecord(record: DataRecord): Promise<void>;
+  /** Not atomic: after a failure, the records up to some index are committed. */
+  putRecords(records: DataRecord[]): Promise<void>;
   deleteRecords(records: DataRecord[]): Promise<void>;
   /** Writes the replicas that an error or an interruption left missing or out of date. */
   synchronizeReplicas(): Promise<void>;
+}
+
+function listRecordPhotos(record: DataRecord): Photo[] {
+  if (record.kind === 'entry') return record.data.photos;
+  return record.kind === 'draft' ? record.data.addedPhotos : [];
 }
 
 /** Keeps the key-value store and the replica files in step. Calls must not overlap. */
@@ -22,6 +38,11 @@ export function createRecordWriter(
     const revisions = replicaRevisionsByKey.get(key) ?? new Set();
     replicaRevisionsByKey.set(key, revisions);
     return revisions;
+  }
+
+  // During a repair, a replica can be ahead of the store.
+  function getNextRevision(key: string): number {
+    return Math.max(recordsByKey.get(key)?.revision ?? 0, ...getReplicaRevisions(key)) + 1;
   }
 
   async function deleteReplicas(key: string, keptRevision?: number) {
@@ -47,16 +68,57 @@ export function createRecordWriter(
     await deleteReplicas(key, revision);
   }
 
+  // iOS keeps a rejected write in memory and persists it with the next successful one.
+  async function rollBackKeys(keys: string[]) {
+    await Promise.allSettled(
+      keys.map((key) => {
+        const record = recordsByKey.get(key);
+        return record
+          ? keyValueStore.setItem(key, serializeRecord(record))
+          : keyValueStore.multiRemove([key]);
+      }),
+    );
+  }
+
+  async function putBatch(records: DataRecord[]) {
+    const updates = records.map((record) => {
+      const key = getRecordKey(record);
+      return { key, record: { ...record, revision: getNextRevision(key) } };
+    });
+    const pairs = updates.map(({ key, record }) => [key, serializeRecord(record)] as const);
+    try {
+      for (const [key, text] of pairs) await keyValueStore.setItem(key, text);
+    } catch (error) {
+      await rollBackKeys(updates.map(({ key }) => key));
+      throw error;
+    }
+    for (const { key, record } of updates) {
+      recordsByKey.set(key, record);
+      // The record is committed. `synchronizeReplicas` retries a failed replica at the next launch.
+      await updateReplica(key, record).catch(() => {});
+    }
+  }
+
+  const listRecords = () => [...recordsByKey.values()];
+
   for (const { key, revision } of loaded.replicas) getReplicaRevisions(key).add(revision);
 
   return {
-    async putRecord(record) {
-      const key = getRecordKey(record);
-      const storedRecord = { ...record, revision: (recordsByKey.get(key)?.revision ?? 0) + 1 };
-      await keyValueStore.setItem(key, serializeRecord(storedRecord));
-      recordsByKey.set(key, storedRecord);
-      // The record is committed. `synchronizeReplicas` retries a failed replica at the next launch.
-      await updateReplica(key, storedRecord).catch(() => {});
+    listRecords,
+
+    filterUnreferencedPhotos(photos) {
+      if (photos.length === 0) return [];
+      const photosByFileName = new Map(photos.map((photo) => [photo.fileName, photo]));
+      for (const record of recordsByKey.values()) {
+        for (const { fileName } of listRecordPhotos(record)) photosByFileName.delete(fileName);
+      }
+      return [...photosByFileName.values()];
+    },
+
+    putRecord: (record) => putBatch([record]),
+
+    async putRecords(records) {
+      for (const batch of chunk(records, WRITE_BATCH_SIZE)) await putBatch(batch);
     },
 
     async deleteRecords(records) {

@@ -6,9 +6,14 @@ import { entitlementSchema, settingsSchema } from '@/types/settings';
 
 export const SCHEMA_VERSION = 1;
 export const KEY_PREFIX = 'plumlet.';
+const ENTRY_KEY_PREFIX = `${KEY_PREFIX}entry.`;
+const DRAFT_KEY_PREFIX = `${KEY_PREFIX}draft.`;
+
+/** Present while a repair or a reset is unfinished. Its value is no record, so every load fails. */
+export const RECOVERY_MARKER_KEY = `${KEY_PREFIX}recoveryInProgress`;
 
 // Android cannot read back a value above about 2 MB. A UTF-16 code unit takes at most 3 bytes.
-const MAX_RECORD_LENGTH = 600_000;
+export const MAX_RECORD_LENGTH = 600_000;
 
 const recordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('pregnancyList'), data: pregnancyListSchema }),
@@ -28,9 +33,14 @@ const revisionSchema = z.object({ revision: z.int().positive() });
 export class NewerSchemaError extends Error {}
 
 export function getRecordKey(record: DataRecord): string {
-  if (record.kind === 'entry') return `${KEY_PREFIX}entry.${record.data.id}`;
-  if (record.kind === 'draft') return `${KEY_PREFIX}draft.${record.data.entryId}`;
+  if (record.kind === 'entry') return `${ENTRY_KEY_PREFIX}${record.data.id}`;
+  if (record.kind === 'draft') return `${DRAFT_KEY_PREFIX}${record.data.entryId}`;
   return `${KEY_PREFIX}${record.kind}`;
+}
+
+/** Whether `key` belongs to an entry or a draft. */
+export function isJournalKey(key: string): boolean {
+  return key.startsWith(ENTRY_KEY_PREFIX) || key.startsWith(DRAFT_KEY_PREFIX);
 }
 
 /** Throws for a record that `parseRecord` or the store could not read back. */
@@ -59,4 +69,16 @@ export function parseRecord(text: string): StoredRecord {
     );
   }
   return { ...recordSchema.parse(value), revision: revisionSchema.parse(value).revision };
+}
+
+/** Returns `null` unless `text` is a valid record for `key`. Throws only `NewerSchemaError`. */
+export function tryParseRecord(key: string, text: string | null): StoredRecord | null {
+  if (text === null) return null;
+  try {
+    const record = parseRecord(text);
+    return getRecordKey(record) === key ? record : null;
+  } catch (error) {
+    if (error instanceof NewerSchemaError) throw error;
+    return null;
+  }
 }

@@ -28,12 +28,13 @@ async function deleteUnreferencedFiles(fileStore: FileStore, data: StoredData) {
 
 /**
  * Completes what an error or an interruption left unfinished. It runs through `database.write`,
- * and therefore only after a fully valid load.
+ * and therefore only after a fully valid load. A step that fails does not stop the later ones.
  */
 export async function runMaintenance(context: AppContext): Promise<void> {
-  await completePendingDeletions(context);
-  await context.database.write(async (writer, data) => {
-    await deleteUnreferencedFiles(context.services.fileStore, data);
-    await writer.synchronizeReplicas();
-  });
+  const { database, services } = context;
+  await Promise.all([
+    completePendingDeletions(context),
+    database.write((_writer, data) => deleteUnreferencedFiles(services.fileStore, data)),
+    database.write((writer) => writer.synchronizeReplicas()),
+  ]);
 }

@@ -42,6 +42,12 @@ export function listReferencedPhotos(data: Pick<StoredData, 'entries' | 'drafts'
   ];
 }
 
+/** `first`, followed by the photos of `second` that it lacks. */
+export function combinePhotos(first: Photo[], second: Photo[]): Photo[] {
+  const fileNames = new Set(first.map(({ fileName }) => fileName));
+  return [...first, ...second.filter(({ fileName }) => !fileNames.has(fileName))];
+}
+
 function compareEntries(first: Entry, second: Entry): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;

@@ -53,7 +53,14 @@ export function createNativeFileStore(): FileStore {
     async appendBytes(uri, bytes) {
       const file = new File(uri);
       if (!file.exists) file.create({ intermediates: true });
-      file.write(bytes, { append: true });
+      // On a full disk, `File.write` with `append` raises an Objective-C exception on iOS and can
+      // write only part of the bytes on Android. A handle reports the error on both.
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
     },
 
     async moveFile(sourceUri, destinationUri) {

@@ -1,0 +1,60 @@
+import { PageIntroduction } from '@/components/recovery/PageIntroduction';
+import { PhotoProgress } from '@/components/recovery/PhotoProgress';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Screen } from '@/components/ui/Screen';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useProgressAction } from '@/hooks/useProgressAction';
+import type { Backup } from '@/lib/backup/openBackup';
+import { restoreBackup } from '@/lib/backup/restoreBackup';
+import { toCalendarDate } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+
+import { BackupContentsCard } from './BackupContentsCard';
+import { RestoreReportScreen } from './RestoreReportScreen';
+
+/** Says what a validated backup holds, and restores it on request. */
+export function RestoreBackupScreen({ backup, onPick }: { backup: Backup; onPick(): void }) {
+  const context = useAppContext();
+  const { run, cancel, progress, result, errorMessage } = useProgressAction(
+    (options) => restoreBackup(context, backup, options),
+    'The restore didn’t finish. Nothing was deleted. Please try again.',
+  );
+  const createdDate = toCalendarDate(new Date(backup.manifest.createdAt));
+
+  if (result) return <RestoreReportScreen report={result} />;
+  return (
+    <Screen
+      header={<PageHeader title="Restore" />}
+      footer={
+        progress ? (
+          <PhotoProgress label="Restoring" progress={progress} onCancel={cancel} />
+        ) : (
+          <>
+            {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+            <ActionButton label="Restore this backup" size="large" onPress={run} />
+            <ActionButton
+              label="Choose another file"
+              variant="text"
+              size="small"
+              onPress={onPick}
+            />
+          </>
+        )
+      }
+    >
+      <PageIntroduction
+        illustration="keepsake-box"
+        title="Here’s what’s inside"
+        message={`Backed up on ${formatDate(createdDate, 'longWithYear')}`}
+      />
+      <BackupContentsCard manifest={backup.manifest} />
+      <Notice
+        tone="teal"
+        icon="shield"
+        message="If an entry is also on this phone, its newer words and all of its photos are kept."
+      />
+    </Screen>
+  );
+}
