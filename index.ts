@@ -1,4 +1,8 @@
 import { registerApp } from '@/registerApp';
 import { createNativeServices } from '@/services/native';
+import { registerWidgetTask } from '@/widgets/registerWidgetTask';
 
-registerApp(createNativeServices());
+const services = createNativeServices();
+
+registerApp(services);
+registerWidgetTask(services);

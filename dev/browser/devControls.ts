@@ -1,8 +1,11 @@
 import { listRecordKeys } from '@/lib/storage/loadRecords';
 import type { Services } from '@/services';
+import type { Reminder } from '@/services/reminders';
 
 import { SCENARIOS } from '../scenarios';
 import { DEV_OPTIONS, getDevOption, setDevOption, type DevOptionName } from './devOptions';
+
+const reminderList = document.createElement('details');
 
 function createSelect(
   name: string,
@@ -17,6 +20,19 @@ function createSelect(
   select.onchange = () => onChange(select.value);
   label.append(name, select);
   return label;
+}
+
+function createTextElement(tagName: string, textContent: string) {
+  return Object.assign(document.createElement(tagName), { textContent });
+}
+
+export function renderScheduledReminders(reminders: Reminder[]): void {
+  reminderList.replaceChildren(
+    createTextElement('summary', `Scheduled reminders: ${reminders.length}`),
+    ...reminders.map(({ date, body }) =>
+      createTextElement('p', `${date.toLocaleString()}: ${body}`),
+    ),
+  );
 }
 
 /** The panel beside the phone frame in a wide window. */
@@ -36,6 +52,7 @@ export function renderDevControls({ keyValueStore, fileStore }: Services): void 
         setDevOption(name, value),
       ),
     ),
+    reminderList,
   );
   // The body is the phone frame and clips its content.
   document.documentElement.append(panel);

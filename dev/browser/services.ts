@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services';
 
 import { createFakeAnalytics } from '../fakes/analytics';
+import { createFakeWidgets } from '../fakes/widgets';
 import { browserAuthentication } from './authentication';
 import { createBrowserBilling } from './billing';
 import { chooseFiles } from './chooseFiles';
@@ -12,6 +13,7 @@ import { browserFileStore, downloadFile, writeCacheFile } from './fileStore';
 import { browserImageProcessor } from './imageProcessor';
 import { browserPhotoPicker } from './photoPicker';
 import { browserPrinter } from './printer';
+import { createBrowserReminders } from './reminders';
 import { browserViewCapture } from './viewCapture';
 
 export function createBrowserServices(): Services {
@@ -35,7 +37,9 @@ export function createBrowserServices(): Services {
     },
     photoPicker: browserPhotoPicker,
     printer: browserPrinter,
+    reminders: createBrowserReminders(),
     sharing: { shareFile: downloadFile },
     viewCapture: browserViewCapture,
+    widgets: createFakeWidgets(),
   };
 }

@@ -9,8 +9,10 @@ import type { KeyValueStore } from './keyValueStore';
 import type { PhotoLibrary } from './photoLibrary';
 import type { PhotoPicker } from './photoPicker';
 import type { Printer } from './printer';
+import type { Reminders } from './reminders';
 import type { Sharing } from './sharing';
 import type { ViewCapture } from './viewCapture';
+import type { Widgets } from './widgets';
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
@@ -25,6 +27,8 @@ export interface Services {
   photoLibrary: PhotoLibrary;
   photoPicker: PhotoPicker;
   printer: Printer;
+  reminders: Reminders;
   sharing: Sharing;
   viewCapture: ViewCapture;
+  widgets: Widgets;
 }

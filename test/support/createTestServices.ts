@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeAnalytics } from '../../dev/fakes/analytics';
+import { createFakeReminders } from '../../dev/fakes/reminders';
+import { createFakeWidgets } from '../../dev/fakes/widgets';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeFileStore } from '../fakes/fileStore';
 import { createFakeImageProcessor } from '../fakes/imageProcessor';
@@ -42,8 +44,10 @@ export function createTestServices({ fileStore = createFakeFileStore(), ...overr
       getPendingPhotos: jest.fn(async () => []),
     },
     printer: createFakePrinter(fileStore),
+    reminders: createFakeReminders(),
     sharing: { shareFile: jest.fn(async () => {}) },
     viewCapture: { captureView: jest.fn(async () => fileStore.writeCacheFile(await createJpeg())) },
+    widgets: createFakeWidgets(),
     ...overrides,
   };
 }

@@ -11,11 +11,13 @@ import { nativeImageProcessor } from './imageProcessor';
 import { nativePhotoLibrary } from './photoLibrary';
 import { nativePhotoPicker } from './photoPicker';
 import { nativePrinter } from './printer';
+import { nativeReminders } from './reminders';
 import { nativeSharing } from './sharing';
 import { nativeViewCapture } from './viewCapture';
+import { createNativeWidgets } from './widgets';
 
 export function createNativeServices(): Services {
-  return {
+  const services = {
     analytics: createHttpAnalytics(process.env.EXPO_PUBLIC_ANALYTICS_URL),
     authentication: nativeAuthentication,
     billing: createNativeBilling(),
@@ -27,7 +29,9 @@ export function createNativeServices(): Services {
     photoLibrary: nativePhotoLibrary,
     photoPicker: nativePhotoPicker,
     printer: nativePrinter,
+    reminders: nativeReminders,
     sharing: nativeSharing,
     viewCapture: nativeViewCapture,
   };
+  return { ...services, widgets: createNativeWidgets(services) };
 }

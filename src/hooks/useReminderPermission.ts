@@ -1,0 +1,37 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { updateSettings } from '@/lib/settings/updateSettings';
+import type { ReminderPermission } from '@/services/reminders';
+
+import { useAction } from './useAction';
+import { useAppContext } from './useAppContext';
+import { useAppStateListener } from './useAppStateListener';
+import { useStoredData } from './useStoredData';
+
+/** Why reminders that are turned on cannot arrive. */
+export type MissingPermission = Exclude<ReminderPermission, 'granted'>;
+
+/** The permission is read while reminders are on, and again on each foreground. */
+export function useReminderPermission() {
+  const context = useAppContext();
+  const { reminders } = context.services;
+  const remindersOn = useStoredData((data) => data.settings.remindersOn);
+  const [permission, setPermission] = useState<ReminderPermission | null>(null);
+
+  const refreshPermission = useCallback(() => {
+    // A failed read keeps the last known permission.
+    if (remindersOn) reminders.permission().then(setPermission, () => {});
+  }, [reminders, remindersOn]);
+
+  useEffect(refreshPermission, [refreshPermission]);
+  useAppStateListener((status) => status === 'active' && refreshPermission());
+
+  // The setting is saved after a refusal too, so allowing notifications later is all it takes.
+  const enableAction = useAction(async () => {
+    setPermission(await reminders.requestPermission());
+    await updateSettings(context, { remindersOn: true, reminderOfferDismissed: true });
+  });
+
+  const missingPermission = remindersOn && permission !== 'granted' ? permission : null;
+  return { missingPermission, enableAction };
+}
