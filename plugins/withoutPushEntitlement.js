@@ -1,8 +1,8 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
 /**
- * Removes the `aps-environment` entitlement that expo-notifications always adds. Local
- * notifications do not need it.
+ * Removes the `aps-environment` entitlement that expo-notifications and expo-widgets always add.
+ * Local notifications do not need it.
  *
  * Mods run in reverse order of the `plugins` array in app.json, so list this plugin first.
  *

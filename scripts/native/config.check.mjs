@@ -47,6 +47,10 @@ describe('iOS configuration', () => {
     assert.equal(entitlements['aps-environment'], undefined);
   });
 
+  it('shares one app group with the widget extension', () => {
+    assert.deepEqual(entitlements['com.apple.security.application-groups'], ['group.app.plumlet']);
+  });
+
   it('has no background modes', () => {
     assert.equal(infoPlist.UIBackgroundModes, undefined);
   });
@@ -93,6 +97,7 @@ describe('Android configuration', () => {
   });
 
   for (const permissionName of [
+    'android.permission.FOREGROUND_SERVICE',
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.READ_MEDIA_AUDIO',
     'android.permission.READ_MEDIA_IMAGES',
@@ -138,6 +143,13 @@ describe('Android configuration', () => {
       ({ $ }) => $.name === 'expo_system_ui_user_interface_style',
     );
     assert.equal(interfaceStyle._, 'automatic');
+  });
+
+  it('declares a provider for each widget', () => {
+    assert.deepEqual(
+      application.receiver.map(({ $ }) => getName($)),
+      ['.widget.ThisWeekSmall', '.widget.ThisWeekMedium'],
+    );
   });
 
   it('sets the icon of local notifications', () => {

@@ -12,6 +12,8 @@ const INPUT_PATHS = ['app.json', 'package.json', 'assets', 'modules', 'plugins']
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Plumlet/Images.xcassets';
 const XCODE_PROJECT = 'ios/Plumlet.xcodeproj/project.pbxproj';
+const WIDGET_TARGET = 'ExpoWidgetsTarget';
+const WIDGET_FONT = 'PatrickHand_400Regular.ttf';
 const ALL_BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
   domain,
   path: '.',
@@ -24,6 +26,12 @@ const readOutput = (relativePath) => readFileSync(resolveOutput(relativePath), '
 const readResource = (relativePath) => readOutput(`${ANDROID_RESOURCES}/${relativePath}`);
 const parseResource = (relativePath) => configPlugins.XML.parseXMLAsync(readResource(relativePath));
 const listAttributes = (elements) => elements.map((element) => element.$);
+
+function listResourceNames(targetName) {
+  const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
+  const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey(targetName));
+  return files.map(({ comment }) => comment.replace(' in Resources', ''));
+}
 
 describe('expo prebuild', () => {
   before(() => {
@@ -56,6 +64,62 @@ describe('expo prebuild', () => {
     it('has a dark splash background', () => {
       const colorSet = readOutput(`${IOS_ASSETS}/SplashScreenBackground.colorset/Contents.json`);
       assert.match(colorSet, /"dark"/);
+    });
+  });
+
+  describe('iOS widget extension', () => {
+    it('has the bundle identifier app.plumlet.widgets', () => {
+      assert.match(readOutput(XCODE_PROJECT), /IDENTIFIER = "?app\.plumlet\.widgets"?;/);
+    });
+
+    it('belongs to the app group', () => {
+      const entitlements = readOutput(`ios/${WIDGET_TARGET}/${WIDGET_TARGET}.entitlements`);
+      assert.match(entitlements, /<string>group\.app\.plumlet</);
+    });
+
+    it('offers the small and the medium family', () => {
+      const source = readOutput(`ios/${WIDGET_TARGET}/ThisWeek.swift`);
+      assert.ok(source.includes('.supportedFamilies([.systemSmall, .systemMedium])'));
+    });
+
+    it('has the font as its only resource', () => {
+      assert.deepEqual(listResourceNames(WIDGET_TARGET), [WIDGET_FONT]);
+    });
+
+    it('has the font file', () => {
+      assert.ok(existsSync(resolveOutput(`ios/${WIDGET_TARGET}/${WIDGET_FONT}`)));
+    });
+
+    it('declares the font', () => {
+      const infoPlist = readOutput(`ios/${WIDGET_TARGET}/Info.plist`);
+      assert.match(infoPlist, /UIAppFonts<\/key>\s*<array><string>PatrickHand_400Regular\.ttf</);
+    });
+  });
+
+  describe('Android widgets', () => {
+    for (const resourceName of ['thisweeksmall', 'thisweekmedium']) {
+      it(`updates ${resourceName} every 30 minutes`, () => {
+        const provider = readResource(`xml/widgetprovider_${resourceName}.xml`);
+        assert.match(provider, /updatePeriodMillis="1800000"/);
+      });
+
+      it(`has a preview image for ${resourceName}`, () => {
+        assert.ok(
+          existsSync(resolveOutput(`${ANDROID_RESOURCES}/drawable/${resourceName}_preview.png`)),
+        );
+      });
+    }
+
+    it('has the font file', () => {
+      assert.ok(existsSync(resolveOutput(`android/app/src/main/assets/fonts/${WIDGET_FONT}`)));
+    });
+
+    it('pins work-runtime-ktx to the work-runtime version of the widget library', () => {
+      const libraryGradle = readOutput(
+        'node_modules/react-native-android-widget/android/build.gradle',
+      );
+      const [, version] = libraryGradle.match(/work-runtime:([\d.]+)/);
+      assert.ok(readOutput('android/app/build.gradle').includes(`work-runtime-ktx:${version}"`));
     });
   });
 
