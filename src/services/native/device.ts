@@ -21,7 +21,10 @@ export const nativeDevice: Device = {
   },
 
   async getAssetUri(assetModule) {
-    const asset = await Asset.fromModule(assetModule).downloadAsync();
+    // In an Android release build, `fromModule` marks an image as downloaded although its URI is
+    // only a drawable resource name. A new `Asset` copies the resource to a file.
+    const { name, type, hash, uri } = Asset.fromModule(assetModule);
+    const asset = await new Asset({ name, type, hash, uri }).downloadAsync();
     return asset.localUri ?? asset.uri;
   },
 
