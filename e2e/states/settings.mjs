@@ -2,6 +2,18 @@ import { getControl, pressControls, scrollToText } from '../support/actions.mjs'
 
 const SETTINGS_URL = '/settings?scenario=emptyJournal';
 
+async function enableAppLock(page) {
+  await pressControls(page, 'App lock');
+  await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+}
+
+function moveAppToBackground(page) {
+  return page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
 export default [
   { name: 'settings-free', url: SETTINGS_URL },
   { name: 'settings-pro', url: '/settings?scenario=pro' },
@@ -31,9 +43,18 @@ export default [
     name: 'lock-locked',
     url: SETTINGS_URL,
     async prepare(page) {
-      await pressControls(page, 'App lock');
-      await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+      await enableAppLock(page);
       await page.goto('/?authentication=fails');
+      await getControl(page, 'Unlock').waitFor();
+    },
+  },
+  {
+    name: 'lock-over-modal',
+    url: SETTINGS_URL,
+    async prepare(page) {
+      await enableAppLock(page);
+      await pressControls(page, 'Back', 'Write entry', /^Date:/);
+      await moveAppToBackground(page);
       await getControl(page, 'Unlock').waitFor();
     },
   },

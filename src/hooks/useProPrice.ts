@@ -5,16 +5,20 @@ import type { PriceResult } from '@/services/billing';
 
 import { useAppContext } from './useAppContext';
 
+export type PriceState = PriceResult | { status: 'loading' };
+
 export function useProPrice() {
   const context = useAppContext();
-  const [priceState, setPriceState] = useState<PriceResult | { status: 'loading' }>({
-    status: 'loading',
-  });
-  const isLoading = priceState.status === 'loading';
+  const [priceState, setPriceState] = useState<PriceState>({ status: 'loading' });
+  const { status } = priceState;
 
   useEffect(() => {
-    if (isLoading) void requestPrice(context).then(setPriceState);
-  }, [context, isLoading]);
+    if (status === 'loading') void requestPrice(context).then(setPriceState);
+  }, [context, status]);
 
-  return { priceState, reloadPrice: () => setPriceState({ status: 'loading' }) };
+  return {
+    priceState,
+    priceFailure: status === 'offline' || status === 'unavailable' ? status : null,
+    reloadPrice: () => setPriceState({ status: 'loading' }),
+  };
 }

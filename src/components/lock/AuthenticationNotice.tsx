@@ -6,7 +6,7 @@ import { useAppLockState } from '@/hooks/useAppLock';
 import type { AuthenticationResult } from '@/services/authentication';
 
 const MESSAGES: Partial<Record<AuthenticationResult, string>> = {
-  failed: 'Your phone couldn’t confirm it’s you. Please try again.',
+  failed: 'That didn’t work. Please try again.',
   noPasscode: 'App lock needs a phone passcode. You can set one in your phone’s settings.',
 };
 

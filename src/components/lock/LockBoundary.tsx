@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -39,6 +40,8 @@ export function LockBoundary({ children }: { children: ReactNode }) {
       </Column>
       {isCovered && (
         <View role="dialog" aria-modal aria-label="App lock" style={StyleSheet.absoluteFill}>
+          {/* Overrides the light status bar of a photo viewer beneath the cover. */}
+          <StatusBar style="auto" />
           {isLocked ? <LockScreen /> : <AppSwitcherCover />}
         </View>
       )}

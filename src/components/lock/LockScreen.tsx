@@ -37,7 +37,7 @@ export function LockScreen() {
       <EmptyView
         illustration="padlock"
         title="Plumlet is locked"
-        message="Unlock it with your face, fingerprint or phone passcode."
+        message="Use your face, fingerprint or passcode."
       />
     </Screen>
   );

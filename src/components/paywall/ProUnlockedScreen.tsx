@@ -5,24 +5,21 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StoreResult } from '@/lib/billing/purchase';
 
-import { StoreResultNotice } from './StoreResultNotice';
+import { describeStoreResult } from './StoreResultNotice';
+
+const TITLE = 'Plumlet Pro is yours';
 
 export function ProUnlockedScreen({ result }: { result: StoreResult | null }) {
+  useAnnouncement(TITLE);
   return (
-    <Screen
-      footer={
-        <>
-          {result && <StoreResultNotice result={result} />}
-          <ActionButton label="Done" size="large" onPress={navigateBack} />
-        </>
-      }
-    >
+    <Screen footer={<ActionButton label="Done" size="large" onPress={navigateBack} />}>
       <EmptyView
         illustration="gift"
-        title="Plumlet Pro is yours"
-        message="All four themes are unlocked. Switch whenever you like."
+        title={TITLE}
+        message={describeStoreResult(result ?? 'purchased')}
       />
       <SurfaceCard style={{ padding: SPACING.lg }}>
         <SizeThemePicker />

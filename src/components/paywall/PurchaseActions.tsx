@@ -1,26 +1,25 @@
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useProPrice } from '@/hooks/useProPrice';
+import { navigateBack } from '@/components/ui/navigateBack';
+import type { PriceState } from '@/hooks/useProPrice';
 import type { ProPurchase } from '@/hooks/useProPurchase';
 
-import { StoreResultNotice } from './StoreResultNotice';
+interface PurchaseActionsProps {
+  purchase: ProPurchase;
+  priceState: PriceState;
+  onRetry(): void;
+}
 
-export function PurchaseActions({ purchase }: { purchase: ProPurchase }) {
-  const { priceState, reloadPrice } = useProPrice();
-  const { status } = priceState;
-  const priceFailure = status === 'offline' || status === 'unavailable' ? status : null;
-  const result = purchase.result ?? priceFailure;
+export function PurchaseActions({ purchase, priceState, onRetry }: PurchaseActionsProps) {
+  const isPriceLoading = priceState.status === 'loading';
   const isBuying = purchase.runningOperation === 'buy';
   const isRestoring = purchase.runningOperation === 'restore';
 
-  function retryPrice() {
-    purchase.clearResult();
-    reloadPrice();
+  if (purchase.result === 'pending') {
+    return <ActionButton label="Done" size="large" onPress={navigateBack} />;
   }
-
   return (
     <>
-      {result && <StoreResultNotice result={result} />}
-      {status === 'available' ? (
+      {priceState.status === 'available' ? (
         <ActionButton
           label={isBuying ? 'Waiting for the store…' : `Buy for ${priceState.price}`}
           size="large"
@@ -30,11 +29,11 @@ export function PurchaseActions({ purchase }: { purchase: ProPurchase }) {
         />
       ) : (
         <ActionButton
-          label={status === 'loading' ? 'Getting the price…' : 'Try again'}
+          label={isPriceLoading ? 'Getting the price…' : 'Try again'}
           icon="refresh-cw"
           size="large"
-          isLoading={status === 'loading'}
-          onPress={retryPrice}
+          isLoading={isPriceLoading}
+          onPress={onRetry}
         />
       )}
       <ActionButton

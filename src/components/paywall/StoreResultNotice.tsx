@@ -21,15 +21,14 @@ const NOTICES: Record<StoreResult, { tone: Tone; icon: IconName; message: string
   nothingToRestore: {
     tone: 'amber',
     icon: 'search',
-    message:
-      'No purchase was found. Check that you’re using the store account you bought Pro with.',
+    message: 'No purchase was found. Check that you’re using the same store account.',
   },
   refused: {
     tone: 'rose',
     icon: 'credit-card',
     message: 'The store declined the purchase. Check your payment settings and try again.',
   },
-  offline: { tone: 'amber', icon: 'wifi-off', message: "You're offline, try again later" },
+  offline: { tone: 'terracotta', icon: 'wifi-off', message: "You're offline, try again later" },
   unavailable: {
     tone: 'rose',
     icon: 'alert-circle',
@@ -37,7 +36,11 @@ const NOTICES: Record<StoreResult, { tone: Tone; icon: IconName; message: string
   },
 };
 
+export function describeStoreResult(result: StoreResult): string {
+  return NOTICES[result].message;
+}
+
 export function StoreResultNotice({ result }: { result: StoreResult }) {
-  useAnnouncement(NOTICES[result].message);
+  useAnnouncement(describeStoreResult(result));
   return <Notice {...NOTICES[result]} />;
 }

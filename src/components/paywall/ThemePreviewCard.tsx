@@ -4,17 +4,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemePreview } from '@/hooks/useThemePreview';
 import type { SizeThemeId } from '@/types/settings';
 
 import { ThemeTile } from './ThemeTile';
 
-export function ThemePreviewCard({ themeId }: { themeId: SizeThemeId }) {
+export function ThemePreviewCard({
+  themeId,
+  tileSize,
+}: {
+  themeId: SizeThemeId;
+  tileSize: number;
+}) {
   const { name, caption } = useThemePreview(themeId);
   return (
     <SurfaceCard style={styles.card}>
-      <ThemeTile themeId={themeId} size={useIsCompactLayout() ? 64 : 100} />
+      <ThemeTile themeId={themeId} size={tileSize} />
       <Column fill accessible>
         <AppText variant="figure">{name}</AppText>
         <AppText variant="caption" color="textMuted">

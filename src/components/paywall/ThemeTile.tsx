@@ -6,7 +6,7 @@ import { useThemePreview } from '@/hooks/useThemePreview';
 import type { SizeThemeId } from '@/types/settings';
 
 const LIGHT_BACKGROUNDS: Record<SizeThemeId, ColorName> = {
-  fruit: 'roseContainer',
+  fruit: 'amberContainer',
   animals: 'terracottaContainer',
   crafts: 'tealContainer',
   fastfood: 'amberContainer',

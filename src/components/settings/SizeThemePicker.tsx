@@ -25,7 +25,7 @@ export function SizeThemePicker() {
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row wrap gap="sm" align="flex-start" role="radiogroup" aria-label="Size theme">
         {sizeThemeIdSchema.options.map((themeId) => (
           <SizeThemeOption

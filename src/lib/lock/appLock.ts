@@ -74,6 +74,10 @@ export function createAppLock({
     store.setState({ lastResult: null });
     const lastResult = await runSystemSheet(() => authentication.authenticate(promptMessage));
     store.setState({ lastResult });
+    // Android's passcode screen can report success before the app is active again.
+    if (lastResult === 'authenticated' && exemptionStartTime !== null) {
+      exemptionStartTime = Date.now();
+    }
     return lastResult;
   }
 
@@ -83,6 +87,7 @@ export function createAppLock({
   }
 
   function lockApp() {
+    if (!isLockEnabled(store.getState())) return;
     store.setState({ status: 'locked', lastResult: null });
     isPromptDue = true;
   }
@@ -94,7 +99,6 @@ export function createAppLock({
   }
 
   function handleBackground() {
-    if (!isLockEnabled(store.getState())) return;
     if (openSheetCount > 0) exemptionStartTime ??= Date.now();
     else lockApp();
   }
@@ -111,8 +115,9 @@ export function createAppLock({
     runSystemSheet,
 
     async load() {
-      if (await hasLockMarker(fileStore)) lockApp();
-      else store.setState({ status: 'disabled' });
+      const isEnabled = await hasLockMarker(fileStore);
+      store.setState({ status: isEnabled ? 'locked' : 'disabled' });
+      isPromptDue = isEnabled;
       showDuePrompt();
     },
 
@@ -120,7 +125,6 @@ export function createAppLock({
       const result = await authenticateOwner(isEnabled ? 'Turn on app lock' : 'Turn off app lock');
       const isAllowed = isEnabled ? result === 'authenticated' : isAccessGranted(result);
       if (!isAllowed) return;
-      exemptionStartTime = null;
       await setLockMarker(fileStore, isEnabled);
       store.setState({ status: isEnabled ? 'unlocked' : 'disabled' });
     },
