@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Layout';
 import { ScreenFrame } from '@/components/ui/Screen';
+import { AnnouncementsMutedContext } from '@/hooks/useAnnouncement';
 import { useAppLockState } from '@/hooks/useAppLock';
 import { isAppCovered } from '@/lib/lock/appLock';
 
@@ -36,7 +37,7 @@ export function LockBoundary({ children }: { children: ReactNode }) {
     <>
       {/* A collapsable view would move its native children each time `aria-hidden` changes. */}
       <Column fill collapsable={false} aria-hidden={isCovered}>
-        {children}
+        <AnnouncementsMutedContext value={isCovered}>{children}</AnnouncementsMutedContext>
       </Column>
       {isCovered && (
         <View role="dialog" aria-modal aria-label="App lock" style={StyleSheet.absoluteFill}>
