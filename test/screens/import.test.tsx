@@ -21,13 +21,13 @@ async function importSelection(optionsList, buttonName = 'Choose photos') {
   await screen.findByText('Done');
 }
 
-/** Awaits `interceptor` before the second photo is processed. */
+/** Awaits `interceptor` before the second photo is decoded. */
 function interceptSecondPhoto(interceptor) {
-  const { calculateHash } = context.services.fileStore;
+  const { decodeImage } = context.services.imageProcessor;
   jest
-    .spyOn(context.services.fileStore, 'calculateHash')
-    .mockImplementationOnce(calculateHash)
-    .mockImplementationOnce((uri) => interceptor().then(() => calculateHash(uri)));
+    .spyOn(context.services.imageProcessor, 'decodeImage')
+    .mockImplementationOnce(decodeImage)
+    .mockImplementationOnce((uri) => interceptor().then(() => decodeImage(uri)));
 }
 
 describe('a picker that rejects', () => {
