@@ -12,6 +12,11 @@ export const browserImageProcessor: ImageProcessor = {
         const canvas = new OffscreenCanvas(width, height);
         const context = canvas.getContext('2d');
         if (!context) throw new Error(`No 2D context is available for a ${width}x${height} canvas`);
+        if (format === 'jpeg') {
+          // iOS composites transparent areas on white.
+          context.fillStyle = 'white';
+          context.fillRect(0, 0, width, height);
+        }
         context.imageSmoothingQuality = 'high';
         context.drawImage(bitmap, 0, 0, width, height);
         return writeCacheFile(await canvas.convertToBlob({ type: `image/${format}`, quality }));

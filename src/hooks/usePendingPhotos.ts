@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { describeError } from '@/lib/errors';
 import { recoverPendingPhotos } from '@/lib/import/recoverPendingPhotos';
 import { formatCount } from '@/lib/text';
-import { pendingImportStore } from '@/stores/pendingImportStore';
 
 import { useAppContext } from './useAppContext';
 import { useSnackbar } from './useFeedback';
@@ -19,7 +18,7 @@ export function usePendingPhotos(): void {
   async function resumeSelection() {
     const recovery = await recoverPendingPhotos(context);
     if (recovery?.destination === 'import') {
-      pendingImportStore.setState({ pickedPhotos: recovery.pickedPhotos });
+      context.stores.pendingImport.setState({ pickedPhotos: recovery.pickedPhotos });
       router.navigate('/import');
     } else if (recovery?.destination === 'editor') {
       router.navigate({ pathname: '/editor', params: { entryId: recovery.entryId } });

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-interface ConfirmationOptions {
+export interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;

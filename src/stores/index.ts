@@ -1,5 +1,6 @@
 import { createConfirmationStore } from './confirmationStore';
 import { createJournalFilterStore } from './journalFilterStore';
+import { createPendingImportStore } from './pendingImportStore';
 import { createSnackbarStore } from './snackbarStore';
 import { createTodayStore } from './todayStore';
 
@@ -8,6 +9,7 @@ export function createStores() {
   return {
     confirmation: createConfirmationStore(),
     journalFilter: createJournalFilterStore(),
+    pendingImport: createPendingImportStore(),
     snackbar: createSnackbarStore(),
     today: createTodayStore(),
   };

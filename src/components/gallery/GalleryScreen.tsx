@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterBar } from '@/components/journal/FilterBar';
+import { IMPORT_ACTION } from '@/components/journal/journalRoutes';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useGalleryPhotos } from '@/hooks/gallery/useGalleryPhotos';
 import { useEntries } from '@/hooks/useEntries';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useJournalFilter } from '@/hooks/useJournalFilter';
 import { formatEmptyTitle } from '@/lib/journal/filterEntries';
 import { countPhotos } from '@/lib/journal/journalCounts';
@@ -18,26 +19,6 @@ import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import { formatCount } from '@/lib/text';
 
 import { GalleryGrid } from './GalleryGrid';
-
-const IMPORT_ACTION = {
-  label: 'Import photos',
-  icon: 'download',
-  onPress: () => router.navigate('/import'),
-} as const;
-
-const COMPARE_ACTION = {
-  label: 'Compare',
-  icon: 'columns',
-  onPress: () => router.navigate('/compare'),
-} as const;
-
-function CompareButton() {
-  return useIsCompactLayout() ? (
-    <IconButton {...COMPARE_ACTION} color="teal" />
-  ) : (
-    <ActionButton {...COMPARE_ACTION} variant="tonal" size="small" />
-  );
-}
 
 function EmptyGallery({ hasHiddenPhotos }: { hasHiddenPhotos: boolean }) {
   const { filter, setFilter } = useJournalFilter();
@@ -80,7 +61,13 @@ export function GalleryScreen({ view }: { view: PregnancyView }) {
         title="Gallery"
         actions={
           <>
-            {totalCount >= 2 && <CompareButton />}
+            {totalCount >= 2 && (
+              <HeaderButton
+                label="Compare"
+                icon="columns"
+                onPress={() => router.navigate('/compare')}
+              />
+            )}
             {totalCount > 0 && <IconButton {...IMPORT_ACTION} color="teal" />}
           </>
         }

@@ -25,3 +25,9 @@ export function openKeepsake(
 export function openBook(pregnancyId: string): void {
   router.navigate({ pathname: '/book', params: { pregnancyId } });
 }
+
+export const IMPORT_ACTION = {
+  label: 'Import photos',
+  icon: 'download',
+  onPress: () => router.navigate('/import'),
+} as const;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -43,7 +44,7 @@ export function WeekGuideScreen({
       title={
         <>
           Week {week}
-          {isCurrentWeek && (
+          {isCurrentWeek && countdown.stage !== 'archiveSuggested' && (
             <AppText variant="figure" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {` · ${formatShortAge(countdown.age)}`}
             </AppText>
@@ -79,6 +80,7 @@ export function WeekGuideScreen({
       <EntranceView index={2}>
         <WriteEntryButton view={view} week={week} />
       </EntranceView>
+      <ReminderOfferCard />
       <EntranceView index={3}>
         <WeekDetails week={week} />
       </EntranceView>

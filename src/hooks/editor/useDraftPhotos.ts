@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { MAX_EDITOR_PHOTO_COUNT } from '@/constants/limits';
+import { PICKER_ERROR_MESSAGE } from '@/constants/messages';
 import { describeError } from '@/lib/errors';
 import { getDraftPhotos } from '@/lib/journal/draftRules';
 import { addPhotoToDraft } from '@/lib/journal/drafts';
@@ -11,8 +12,6 @@ import type { Draft, Entry } from '@/types/journal';
 import { useAction } from '../useAction';
 import { useAppContext } from '../useAppContext';
 
-const PICKER_ERROR_MESSAGE =
-  'Your photos couldn’t be opened. If they are stored in the cloud, check your connection and try again.';
 const CAMERA_ERROR_MESSAGE = 'The camera couldn’t be opened. Please try again.';
 
 type EditorPhotoSource = 'camera' | 'library';

@@ -35,10 +35,12 @@ export function useEntryEditor(view: PregnancyView, entry: Entry | undefined, in
   const autosave = useDraftAutosave(form);
   const draftPhotos = useDraftPhotos(form, entry, autosave.flushDraft);
 
-  const disableExitGuard = useExitGuard(hasChanges || draftPhotos.isAdding, async () => {
-    await draftPhotos.waitForAddition();
-    await autosave.flushDraft();
-    await discardDraft(context, initialDraft.entryId);
+  const disableExitGuard = useExitGuard(hasChanges || draftPhotos.isAdding, {
+    async onConfirm() {
+      await draftPhotos.waitForAddition();
+      await autosave.flushDraft();
+      await discardDraft(context, initialDraft.entryId);
+    },
   });
 
   function returnToJournal(message: string) {

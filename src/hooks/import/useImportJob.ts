@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { PICKER_ERROR_MESSAGE } from '@/constants/messages';
 import { describeError } from '@/lib/errors';
 import {
   createImportJob,
@@ -9,13 +10,9 @@ import {
   type ImportResult,
 } from '@/lib/import/importJob';
 import { deletePickedFiles, runImport } from '@/lib/import/runImport';
-import { pendingImportStore } from '@/stores/pendingImportStore';
 
 import { useAction } from '../useAction';
 import { useAppContext } from '../useAppContext';
-
-const PICKER_ERROR_MESSAGE =
-  'Your photos couldn’t be opened. If they are stored in the cloud, check your connection and try again.';
 
 export function useImportJob(pregnancyId: string) {
   const context = useAppContext();
@@ -23,7 +20,7 @@ export function useImportJob(pregnancyId: string) {
   const [status, setStatus] = useState<'idle' | 'importing' | 'stopping'>('idle');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
-  const pendingPhotos = useStore(pendingImportStore, (state) => state.pickedPhotos);
+  const pendingPhotos = useStore(context.stores.pendingImport, (state) => state.pickedPhotos);
 
   function startOperation(): AbortSignal {
     setErrorMessage(null);
@@ -57,7 +54,7 @@ export function useImportJob(pregnancyId: string) {
   );
 
   const importPendingPhotos = useEffectEvent(() => {
-    pendingImportStore.setState({ pickedPhotos: [] });
+    context.stores.pendingImport.setState({ pickedPhotos: [] });
     void importAction.run(createImportJob(pendingPhotos));
   });
   useEffect(() => {
