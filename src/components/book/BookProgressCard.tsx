@@ -1,3 +1,4 @@
+import { ActionButton } from '@/components/ui/ActionButton';
 import { IllustratedText } from '@/components/ui/IllustratedText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -6,7 +7,16 @@ import type { BookProgress } from '@/lib/book/createBook';
 
 const TITLE = 'Making your book';
 
-export function BookProgressCard({ processedPhotoCount, photoCount }: BookProgress) {
+interface BookProgressCardProps {
+  progress: BookProgress;
+  onCancel(): void;
+}
+
+/** Cancel is here and not in the footer, where a double tap on the start button would press it. */
+export function BookProgressCard({
+  progress: { processedPhotoCount, photoCount },
+  onCancel,
+}: BookProgressCardProps) {
   useAnnouncement(TITLE);
   // Each photo is one step, and printing is the last. The current step counts as half done.
   const progress = (processedPhotoCount + 0.5) / (photoCount + 1);
@@ -20,9 +30,10 @@ export function BookProgressCard({ processedPhotoCount, photoCount }: BookProgre
       <IllustratedText
         illustration="open-notebook"
         title={TITLE}
-        message={`${stepText}\nPlease keep Plumlet open.`}
+        message={`${stepText}\nKeep Plumlet open.`}
       />
       <ProgressBar label={TITLE} progress={progress} />
+      <ActionButton label="Cancel" variant="neutral" size="small" onPress={onCancel} />
     </SurfaceCard>
   );
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -21,12 +22,16 @@ const MIN_COVER_HEIGHT = 190;
 const MAX_COVER_HEIGHT = 420;
 /** The insets, the header, the options card and the footer at the default text size. */
 const CONTROLS_HEIGHT = 490;
+/** Keeps the first volumes visible without scrolling. */
+const VOLUME_PICKER_HEIGHT = 100;
 
 export function BookScreen({ view }: { view: PregnancyView }) {
   const { options, volumes, selectVolume, selectPaper } = useBookOptions(view);
   const { state, isBusy, startJob, resetJob } = useBookJob();
-  const freeHeight = useSafeAreaFrame().height - CONTROLS_HEIGHT;
-  const coverHeight = Math.max(MIN_COVER_HEIGHT, Math.min(MAX_COVER_HEIGHT, freeHeight));
+  const hasSeveralVolumes = volumes.length > 1;
+  const controlsHeight = CONTROLS_HEIGHT + (hasSeveralVolumes ? VOLUME_PICKER_HEIGHT : 0);
+  const freeHeight = useSafeAreaFrame().height - controlsHeight;
+  const coverHeight = clamp(freeHeight, MIN_COVER_HEIGHT, MAX_COVER_HEIGHT);
   const header = <PageHeader title="Make a book" />;
 
   if (!options) {
@@ -39,16 +44,13 @@ export function BookScreen({ view }: { view: PregnancyView }) {
 
   const footer = (
     <>
-      {state.status === 'idle' && (
+      {(state.status === 'idle' || state.status === 'running') && (
         <ActionButton
           label="Make my book"
           icon="book"
           isLoading={isBusy}
           onPress={() => startJob(options)}
         />
-      )}
-      {state.status === 'running' && (
-        <ActionButton label="Cancel" variant="neutral" onPress={resetJob} />
       )}
       {state.status === 'failed' && (
         <>
@@ -60,7 +62,7 @@ export function BookScreen({ view }: { view: PregnancyView }) {
         <>
           <ShareBookButton uri={state.file.uri} />
           <ActionButton
-            label={volumes.length > 1 ? 'Make another book' : 'Change paper size'}
+            label={hasSeveralVolumes ? 'Make another book' : 'Change paper size'}
             variant="text"
             size="small"
             onPress={resetJob}
@@ -83,7 +85,9 @@ export function BookScreen({ view }: { view: PregnancyView }) {
           onSelectPaper={selectPaper}
         />
       )}
-      {state.status === 'running' && <BookProgressCard {...state.progress} />}
+      {state.status === 'running' && (
+        <BookProgressCard progress={state.progress} onCancel={resetJob} />
+      )}
       {state.status === 'done' && <BookResultCard file={state.file} isQuiet={view.isQuiet} />}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { groupEntriesByWeek } from '../journal/timeline';
 import { getWeekDateRange, listWeeks, TRIMESTER_DETAILS } from '../pregnancy/gestation';
 import type { BookOptions } from './bookOptions';
 import { getInterfaceDrawing, type Drawing } from './drawings';
-import { fillPage, type FilledBlock } from './fillPage';
+import { fillPage, type FilledBlock, type Ornaments } from './fillPage';
 import { getContentSize } from './pageMetrics';
 import { paginateEntries } from './paginateEntries';
 import type { PanelTone } from './palette';
@@ -71,10 +71,21 @@ function buildDivider(options: BookOptions, chapter: Chapter, entries: Entry[]):
   return entries.length > 0 ? buildPlainDivider(options, chapter, entries) : null;
 }
 
+function getOrnaments({ view }: BookOptions, chapter: Chapter): Ornaments {
+  if (view.isQuiet) {
+    const drawing = getInterfaceDrawing('leaf-sprig');
+    return { vignette: drawing, tailpiece: drawing };
+  }
+  return {
+    vignette: getInterfaceDrawing(chapter === 'uncounted' ? 'baby-booties' : 'teacup'),
+    tailpiece: getInterfaceDrawing('flower-sprig'),
+  };
+}
+
 function buildJournalPages(options: BookOptions, chapter: Chapter, entries: Entry[]): BookPage[] {
   const { view, paper } = options;
   const contentSize = getContentSize(paper);
-  const ornament = getInterfaceDrawing(view.isQuiet ? 'leaf-sprig' : 'flower-sprig');
+  const ornaments = getOrnaments(options, chapter);
   const groups = [...groupEntriesByWeek(view, entries)].map(([week, weekEntries]) => ({
     summary: week === null ? null : buildWeekSummary(options, week),
     entries: weekEntries,
@@ -82,7 +93,7 @@ function buildJournalPages(options: BookOptions, chapter: Chapter, entries: Entr
   return paginateEntries(groups, contentSize).map((blocks) => ({
     type: 'journal',
     chapterName: getChapterName(view, chapter),
-    blocks: fillPage(blocks, contentSize, ornament),
+    blocks: fillPage(blocks, contentSize, ornaments),
   }));
 }
 

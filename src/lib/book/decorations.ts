@@ -41,6 +41,11 @@ export function buildLeafWreath(): Decoration[] {
   }));
 }
 
+/** The lower half of the leaf wreath. */
+export function buildLeafGarland(): Decoration[] {
+  return buildLeafWreath().filter(({ y }) => Math.round(y) >= 0);
+}
+
 /** Puts a small star after each of the drawings `names`. */
 export function buildStarWreath(names: IllustrationName[]): Decoration[] {
   const star = getInterfaceDrawing('star');
@@ -51,8 +56,8 @@ export function buildStarWreath(names: IllustrationName[]): Decoration[] {
 }
 
 /** One drawing at the top of the circle. */
-export function buildEmblem(name: IllustrationName): Decoration[] {
-  return [{ drawing: getInterfaceDrawing(name), x: 0, y: -29, size: 34, rotation: 0 }];
+export function buildEmblem(name: IllustrationName): Decoration {
+  return { drawing: getInterfaceDrawing(name), x: 0, y: -32, size: 36, rotation: 0 };
 }
 
 export function buildBunting(): Decoration[] {

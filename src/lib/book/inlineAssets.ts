@@ -9,7 +9,7 @@ import type { FilledBlock } from './fillPage';
 import { getDrawingClassName } from './html/elements';
 
 function listBlockDrawings(block: FilledBlock): Drawing[] {
-  if (block.type === 'ornament') return [block.drawing];
+  if ('drawing' in block) return [block.drawing];
   return block.type === 'week' && block.summary.size ? [block.summary.size.drawing] : [];
 }
 

@@ -9,17 +9,18 @@ export interface TextStyle {
   lineHeight: number;
 }
 
+/** Text that exceeds its estimate can take the part of `bottom` that exceeds `top`. */
 export const PAGE_PADDING = { top: 56, bottom: 84, horizontal: 68 };
 export const DATE_TEXT: TextStyle = { fontSize: 15, lineHeight: 22 };
 export const TITLE_TEXT: TextStyle = { fontSize: 32, lineHeight: 46 };
 export const BODY_TEXT: TextStyle = { fontSize: 18, lineHeight: 29 };
-export const WEEK_HEADING_HEIGHTS = { plain: 84, illustrated: 150, featured: 540 };
+export const WEEK_HEADING_HEIGHTS = { plain: 72, illustrated: 150, featured: 540 };
 /** Between two blocks of a page. */
 export const BLOCK_GAP = 30;
 export const MIN_PHOTO_ROW_HEIGHT = 270;
 export const PHOTO_GAP = 22;
 export const PHOTO_FRAME_WIDTH = 10;
-export const ORNAMENT_SIZE = 110;
+export const ORNAMENT_SIZES = { vignette: 340, tailpiece: 130 };
 
 const PIXELS_PER_POINT = 96 / 72;
 // Each engine rounds the paper height differently, and one pixel of overflow adds a blank page.

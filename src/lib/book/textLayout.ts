@@ -1,18 +1,20 @@
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import toArray from 'lodash/toArray';
 
 // Android prints with JavaScript disabled, so text cannot be measured in the document. These
-// widths, in em, are upper bounds for the bundled fonts and for usual system fonts.
+// widths, in em, are upper bounds for the bundled fonts and high averages for other scripts.
 const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
-  [/[ ijl.,:;!'’]/, 0.31],
-  [/[frt]/, 0.43],
-  [/[mw]/, 0.88],
-  [/[a-z]/, 0.58],
-  [/[MW@%&]/, 1.1],
+  [/[ ijl.,:;!'’]/, 0.25],
+  [/[ft]/, 0.35],
+  [/[rsI“”]/, 0.46],
+  [/[mw]/, 0.89],
+  [/[a-z]/, 0.59],
+  [/[MW@%#]/, 1],
   [/[!-~]/, 0.78],
   [/\t/, 2.5],
-  // Accented Latin, Greek, Cyrillic, Hebrew and Arabic.
-  [/[\u0080-\u06ff]/, 0.7],
+  // Accented Latin, Greek, Cyrillic, Hebrew, Arabic and Devanagari.
+  [/[\u0080-\u097f]/, 0.7],
   // Chinese, Japanese and Korean.
   [/[\u2e80-\ud7af]/, 1.05],
 ];
@@ -23,10 +25,10 @@ const COMPLETE_SENTENCES_PATTERN = /^[\s\S]*(?:[.!?…؟।]\s|[。！？\n])/;
 /** How many lines a page may give up in order to end with a complete sentence. */
 const MAX_DEFERRED_LINE_COUNT = 3;
 
-function getCharacterWidth(character: string): number {
+const getCharacterWidth = memoize((character: string): number => {
   const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
   return match?.[1] ?? FALLBACK_CHARACTER_WIDTH;
-}
+});
 
 /** In em. */
 export function estimateTextWidth(text: string): number {

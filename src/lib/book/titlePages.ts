@@ -8,6 +8,7 @@ import type { BookOptions } from './bookOptions';
 import {
   buildBunting,
   buildEmblem,
+  buildLeafGarland,
   buildLeafWreath,
   buildSizeWreath,
   buildStarWreath,
@@ -70,12 +71,14 @@ export function buildPlainDivider(
 ): TitlePage {
   return {
     type: 'title',
-    tone: view.isQuiet ? 'teal' : 'terracotta',
+    tone: 'terracotta',
     caption: '',
     title: getChapterName(view, chapter),
     subtitle: '',
     details: formatEntryDates(entries),
-    decorations: buildEmblem(view.isQuiet ? 'leaf-sprig' : 'bassinet'),
+    decorations: view.isQuiet
+      ? buildLeafGarland()
+      : [...buildLeafGarland(), buildEmblem('bassinet')],
   };
 }
 

@@ -25,3 +25,8 @@ export function getDrawingClassName({ id }: Drawing): string {
 export function renderDrawing(drawing: Drawing, style = ''): string {
   return `<div class="drawing ${getDrawingClassName(drawing)}" style="${style}"></div>`;
 }
+
+/** A drawing on a round background. */
+export function renderBadge(drawing: Drawing): string {
+  return `<div class="badge">${renderDrawing(drawing)}</div>`;
+}

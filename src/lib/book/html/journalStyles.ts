@@ -2,7 +2,7 @@ import {
   BLOCK_GAP,
   BODY_TEXT,
   DATE_TEXT,
-  ORNAMENT_SIZE,
+  ORNAMENT_SIZES,
   PAGE_PADDING,
   PHOTO_FRAME_WIDTH,
   PHOTO_GAP,
@@ -30,7 +30,7 @@ export const JOURNAL_STYLES = `
 }
 
 .week { display: flex; align-items: center; }
-.week .badge { background: ${PANEL_COLORS.amber}; }
+.blocks .badge { background: ${PANEL_COLORS.amber}; }
 .week .details { font-size: 15px; line-height: 22px; color: ${BOOK_COLORS.textMuted}; }
 .week-text { flex: 1; min-width: 0; max-width: 100%; }
 .week-title { font-size: 52px; line-height: 62px; }
@@ -40,6 +40,7 @@ export const JOURNAL_STYLES = `
   margin-bottom: 8px; border-bottom: 2px dashed ${BOOK_COLORS.outline};
 }
 .plain { height: ${WEEK_HEADING_HEIGHTS.plain}px; }
+.plain + .block { margin-top: ${BLOCK_GAP / 3}px; }
 .illustrated { --badge-size: ${WEEK_HEADING_HEIGHTS.illustrated}px; height: var(--badge-size); }
 .illustrated .badge { margin-right: 26px; }
 .featured {
@@ -51,10 +52,13 @@ export const JOURNAL_STYLES = `
 .entry-date { font: ${formatFont(DATE_TEXT, BODY_FONT)}; color: ${BOOK_COLORS.teal}; }
 .entry-title { font: ${formatFont(TITLE_TEXT, HEADING_FONT)}; }
 .entry-body { font: ${formatFont(BODY_TEXT, BODY_FONT)}; }
-.featured ~ article { text-align: center; }
+.featured ~ article, .vignette ~ article { text-align: center; }
+.vignette ~ article:last-child { margin-bottom: auto; }
 
 .photo-row { display: flex; justify-content: center; page-break-inside: avoid; }
 .photo-row + .photo-row { margin-top: ${PHOTO_GAP}px; }
+.photo-stack .photo-row:nth-child(odd) { justify-content: flex-start; }
+.photo-stack .photo-row:nth-child(even) { justify-content: flex-end; }
 figure {
   --tape: rgba(160, 210, 198, 0.85);
   position: relative; padding: ${PHOTO_FRAME_WIDTH - 1}px; transform: rotate(-0.8deg);
@@ -71,8 +75,10 @@ figure::after {
 }
 figure img { display: block; }
 
-.ornament { display: flex; flex-grow: 1; align-items: center; justify-content: center; }
-.ornament .drawing {
-  width: ${ORNAMENT_SIZE}px; height: ${ORNAMENT_SIZE}px; transform: rotate(45deg);
+.vignette { --badge-size: ${ORNAMENT_SIZES.vignette}px; margin: auto auto 0; }
+.tailpiece { display: flex; flex-grow: 1; align-items: center; justify-content: center; }
+.tailpiece .drawing {
+  width: ${ORNAMENT_SIZES.tailpiece}px; height: ${ORNAMENT_SIZES.tailpiece}px;
+  transform: rotate(45deg);
 }
 `;

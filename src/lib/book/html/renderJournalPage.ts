@@ -3,14 +3,14 @@ import type { JournalPage } from '../buildPages';
 import type { FilledBlock } from '../fillPage';
 import type { TextBlock, WeekBlock } from '../paginateEntries';
 import type { SizedPhoto } from '../photoLayout';
-import { renderDrawing, renderText, renderUserText } from './elements';
+import { renderBadge, renderDrawing, renderText, renderUserText } from './elements';
 
 /** Data URIs by photo id. */
 export type PhotoSources = Map<string, string>;
 
 function renderWeekBlock({ summary: { week, dates, size }, variant }: WeekBlock): string {
   return `<header class="block week ${variant}">
-    ${size ? `<div class="badge">${renderDrawing(size.drawing)}</div>` : ''}
+    ${size ? renderBadge(size.drawing) : ''}
     <div class="week-text">
       <div class="week-line">
         ${renderText('h2', 'week-title', `Week ${week}`)}
@@ -47,10 +47,13 @@ function renderBlock(block: FilledBlock, photoSources: PhotoSources): string {
       return renderTextBlock(block);
     case 'photoRows': {
       const rows = block.rows.map((row) => renderPhotoRow(row, photoSources));
-      return `<div class="block">${rows.join('')}</div>`;
+      const isStack = rows.length > 1 && block.rows.every((row) => row.length === 1);
+      return `<div class="block ${isStack ? 'photo-stack' : ''}">${rows.join('')}</div>`;
     }
-    case 'ornament':
-      return `<div class="block ornament">${renderDrawing(block.drawing)}</div>`;
+    case 'vignette':
+      return `<div class="block vignette">${renderBadge(block.drawing)}</div>`;
+    case 'tailpiece':
+      return `<div class="block tailpiece">${renderDrawing(block.drawing)}</div>`;
   }
 }
 

@@ -1,6 +1,6 @@
 import type { TrimesterPage } from '../buildPages';
 import type { WeekSize } from '../weekSummary';
-import { renderDrawing, renderText } from './elements';
+import { renderBadge, renderDrawing, renderText } from './elements';
 
 const MAX_ROW_COUNT = 3;
 
@@ -15,7 +15,7 @@ function splitIntoRows(sizes: WeekSize[]): WeekSize[][] {
 
 function renderSize({ week, drawing, caption }: WeekSize): string {
   return `<div class="size">
-    <div class="badge">${renderDrawing(drawing)}</div>
+    ${renderBadge(drawing)}
     ${renderText('p', 'size-week', `Week ${week}`)}
     ${renderText('p', 'size-caption', caption)}
   </div>`;
