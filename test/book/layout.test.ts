@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPages } from '@/lib/book/buildPages';
 import { arrangePhotos } from '@/lib/book/photoLayout';
