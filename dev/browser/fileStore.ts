@@ -10,9 +10,15 @@ const files = createStore('plumlet-files', 'files');
 // not survive a reload, so their parts stay in memory until the file is moved or deleted.
 const appendedFiles = new Map<string, Blob[]>();
 
+// In Chromium, each stored `Blob` makes the next write slower. A small file without a MIME type is
+// therefore stored as an `ArrayBuffer`.
+const MAX_BUFFER_SIZE = 1024 * 1024;
+
 async function findBlob(uri: string): Promise<Blob | undefined> {
   const parts = appendedFiles.get(uri);
-  return parts ? new Blob(parts) : get<Blob>(uri, files);
+  if (parts) return new Blob(parts);
+  const content = await get<Blob | ArrayBuffer>(uri, files);
+  return content instanceof ArrayBuffer ? new Blob([content]) : content;
 }
 
 function assertDiskSpace() {
@@ -41,7 +47,8 @@ export async function readBlob(uri: string): Promise<Blob> {
 
 export async function writeBlob(uri: string, blob: Blob): Promise<void> {
   assertDiskSpace();
-  await set(uri, blob, files);
+  const isBuffer = blob.type === '' && blob.size <= MAX_BUFFER_SIZE;
+  await set(uri, isBuffer ? await blob.arrayBuffer() : blob, files);
 }
 
 export async function writeCacheFile(blob: Blob): Promise<string> {

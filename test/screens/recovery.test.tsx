@@ -57,7 +57,7 @@ describe('Repair journal', () => {
   it('shows its report and then opens the app', async () => {
     await launchApp(services);
     await pressButton('Repair journal');
-    expect(screen.getByText('Every saved entry and photo came back.')).toBeOnTheScreen();
+    expect(screen.getByText('Every entry and photo came back.')).toBeOnTheScreen();
     await pressButton('Open my journal');
     expect(screen.getByRole('heading', { name: 'Week 14 · 14w 2d' })).toBeOnTheScreen();
   });

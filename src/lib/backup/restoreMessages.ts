@@ -12,7 +12,7 @@ export function describeRestore(report: RestoreReport): string {
     restoredPhotoCount > 0 && `${formatCount(restoredPhotoCount, 'photo')} restored`,
   ].filter(Boolean);
   if (changes.length > 0) return `${changes.join(', ')}.`;
-  return 'Every entry in this backup was already on this phone.';
+  return 'There were no new entries or photos to add.';
 }
 
 /** One sentence for each thing that a restore could not bring back as it was. */
