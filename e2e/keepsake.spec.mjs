@@ -44,6 +44,14 @@ test.describe('the exported file', () => {
     expect(await calculateDifference(bytes, await preview.screenshot())).toBeLessThan(5);
   });
 
+  test('is painted up to its last pixel', async ({ page }) => {
+    await openApp(page, WEEK_20_URL);
+    const { bytes } = await downloadKeepsake(page);
+    const luminances = await sharp(bytes).grayscale().raw().toBuffer();
+
+    expect(luminances.at(-1)).toBeGreaterThan(180);
+  });
+
   test('is identical in light and dark appearance', async ({ page }) => {
     await openApp(page, WEEK_20_URL);
     const lightFile = await downloadKeepsake(page);

@@ -34,6 +34,7 @@ const CASES_BY_SHEET = {
     { url: BIRTH_URL },
     { url: BIRTH_URL, photoIndexes: [3] },
     { url: '/keepsake?scenario=emptyJournal&trimester=1' },
+    { url: '/keepsake?scenario=week14&trimester=1' },
     { url: '/keepsake?scenario=ended&week=9' },
     { url: '/keepsake?scenario=longText&week=14', photoIndexes: [1] },
     { url: '/compare?scenario=paused' },

@@ -20,7 +20,14 @@ export function SceneView({ scene, scale, renderPhoto, getDrawingHandlers }: Sce
   return (
     <View
       aria-hidden
-      style={[styles.canvas, { width: scene.width * scale, height: scene.height * scale }]}
+      style={{
+        width: scene.width * scale,
+        height: scene.height * scale,
+        backgroundColor: scene.gradient[0],
+        overflow: 'hidden',
+        // A right-to-left locale would otherwise mirror the views but not the SVG shapes.
+        direction: 'ltr',
+      }}
     >
       <LinearGradient colors={scene.gradient} style={StyleSheet.absoluteFill} />
       <SceneShapes shapes={scene.backShapes} size={scene} />
@@ -45,7 +52,3 @@ export function SceneView({ scene, scale, renderPhoto, getDrawingHandlers }: Sce
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden', pointerEvents: 'none' },
-});

@@ -16,9 +16,10 @@ interface Arrangement {
   texts: TextLayer[];
 }
 
-const REGULAR_FONT_SIZES = { overline: 48, label: 96, detail: 38 };
-const COMPACT_FONT_SIZES = { overline: 32, label: 64, detail: 32 };
-const GROWTH_FONT_SIZES = { overline: 42, label: 62, detail: 32 };
+const REGULAR_TYPOGRAPHY = { overline: 48, label: 96, detail: 38, detailFont: 'body' } as const;
+const GROWTH_TYPOGRAPHY = { ...REGULAR_TYPOGRAPHY, overline: 42, label: 62 };
+// The heading font is narrower, so a long detail stays legible.
+const COMPACT_TYPOGRAPHY = { overline: 32, label: 64, detail: 36, detailFont: 'heading' } as const;
 const MIN_REGULAR_ROW_WIDTH = 450;
 const GAP = 18;
 const ARROW_HEIGHT = 34;
@@ -105,10 +106,10 @@ function arrangeFigure(drawingCount: number, paragraphs: Paragraph[], box: Box):
   return isWide ? arrangeGrowthRow(paragraphs, box) : arrangeGrowthColumn(paragraphs, box);
 }
 
-function getFontSizes(drawingCount: number, { width, height }: Box) {
-  if (drawingCount === 2) return GROWTH_FONT_SIZES;
+function getTypography(drawingCount: number, { width, height }: Box) {
+  if (drawingCount === 2) return GROWTH_TYPOGRAPHY;
   const isNarrowRow = drawingCount === 1 && width > height && width < MIN_REGULAR_ROW_WIDTH;
-  return isNarrowRow ? COMPACT_FONT_SIZES : REGULAR_FONT_SIZES;
+  return isNarrowRow ? COMPACT_TYPOGRAPHY : REGULAR_TYPOGRAPHY;
 }
 
 /** A dotted curve that points to the right. */
@@ -127,11 +128,21 @@ function createArrow({ x, y, width, height }: Box, color: string): ShapeLayer[] 
 /** Lays out `figure` along the longer side of `box`. */
 export function layoutFigure(figure: Figure, box: Box, colors: TextColors): FigureLayers {
   const { illustrations } = figure;
-  const sizes = getFontSizes(illustrations.length, box);
+  const typography = getTypography(illustrations.length, box);
   const paragraphs: Paragraph[] = [
-    { text: figure.overline, font: 'heading', fontSize: sizes.overline, color: colors.overline },
-    { text: figure.label, font: 'heading', fontSize: sizes.label, color: colors.label },
-    { text: figure.detail, font: 'body', fontSize: sizes.detail, color: colors.detail },
+    {
+      text: figure.overline,
+      font: 'heading',
+      fontSize: typography.overline,
+      color: colors.overline,
+    },
+    { text: figure.label, font: 'heading', fontSize: typography.label, color: colors.label },
+    {
+      text: figure.detail,
+      font: typography.detailFont,
+      fontSize: typography.detail,
+      color: colors.detail,
+    },
   ];
   const { drawingBoxes, arrowBox, texts } = arrangeFigure(illustrations.length, paragraphs, box);
   return {

@@ -23,7 +23,7 @@ const findCharacterClass = memoize((character: string) =>
   CHARACTER_CLASSES.find(({ pattern }) => pattern.test(character)),
 );
 
-/** The approximate width of `text` in em. It errs toward the wider side. */
+/** The approximate width of `text` in em. */
 export function estimateTextWidth(text: string, font: FontRole): number {
   return [...text].reduce(
     (width, character) => width + (findCharacterClass(character)?.[font] ?? EMOJI_WIDTH),

@@ -57,15 +57,21 @@ function buildPhotoFrame(box: Box, layout: Layout): PhotoFrame {
   return { box, cornerRadii: [leftRadius, rightRadius, 0, 0] };
 }
 
-/** A gold rule between the heading and a caption directly beneath it. */
-function createDivider({ heading, captions }: Layout): ShapeLayer[] {
-  const headingBottom = heading.y + heading.height;
-  const gap = getUnion(captions).y - headingBottom;
-  if (captions.length > 1 || gap <= 0) return [];
-  const { x } = getCenter(heading);
-  const y = headingBottom + gap / 2;
+/** A gold rule between the heading and a caption directly beneath or beside it. */
+function createDivider({ heading, captions, photos }: Layout): ShapeLayer[] {
+  const arePhotosBetween = photos.length > 0 && getUnion(photos).y > heading.y;
+  if (arePhotosBetween) return [];
+  const caption = getUnion(captions);
+  const center = getCenter(heading);
+  const right = heading.x + heading.width;
+  const isVertical = caption.x > right;
+  const x = isVertical ? (right + caption.x) / 2 : center.x;
+  const y = isVertical ? center.y : (heading.y + heading.height + caption.y) / 2;
+  const rule = isVertical
+    ? `M${x} ${y - 26}v-52M${x} ${y + 26}v52`
+    : `M${x - 28} ${y}h-100M${x + 28} ${y}h100`;
   return [
-    { d: `M${x - 28} ${y}h-100M${x + 28} ${y}h100`, stroke: GOLD, strokeWidth: 2.5 },
+    { d: rule, stroke: GOLD, strokeWidth: 2.5 },
     { d: createSparklePath(createSquare(x, y, 28)), fill: GOLD },
   ];
 }

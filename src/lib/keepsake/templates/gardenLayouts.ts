@@ -28,16 +28,21 @@ const POST = {
 };
 const POST_WINDOW = createBox(225, 115, 630, 665);
 const SQUARE = {
-  heading: createBox(650, 225, 300, 220),
-  captions: [createBox(662, 500, 290, 460)],
+  heading: createBox(672, 235, 285, 215),
+  captions: [createBox(672, 505, 285, 450)],
   ornament: createBox(52, 52, 270, 270),
 };
 const SQUARE_FOOTER = {
   ...SQUARE,
-  heading: createBox(110, 795, 375, 185),
-  captions: [createBox(520, 798, 455, 180)],
+  heading: createBox(110, 795, 345, 185),
+  captions: [createBox(510, 798, 470, 180)],
 };
-const SQUARE_WINDOW = createBox(120, 165, 480, 775);
+const SQUARE_PAIR = {
+  ...SQUARE,
+  heading: createBox(240, 115, 600, 160),
+  photos: [createBox(138, 298, 380, 472), createBox(562, 298, 380, 472)],
+};
+const SQUARE_WINDOW = createBox(120, 165, 470, 775);
 
 export const GARDEN_LAYOUTS: Template['layouts'] = {
   story: {
@@ -59,14 +64,12 @@ export const GARDEN_LAYOUTS: Template['layouts'] = {
     byPhotoCount: [
       { ...SQUARE_FOOTER, photos: [], hero: createSquare(540, 435, 690) },
       { ...SQUARE, photos: [SQUARE_WINDOW] },
-      { ...SQUARE_FOOTER, photos: [createBox(150, 145, 370, 585), createBox(560, 145, 370, 585)] },
+      { ...SQUARE_PAIR, captions: [createBox(140, 820, 800, 174)] },
       { ...SQUARE, photos: splitWindow(SQUARE_WINDOW, 3) },
       { ...SQUARE, photos: splitWindow(SQUARE_WINDOW, 4) },
     ],
     comparison: {
-      ...SQUARE,
-      heading: createBox(240, 120, 600, 160),
-      photos: [createBox(138, 305, 380, 475), createBox(562, 305, 380, 475)],
+      ...SQUARE_PAIR,
       captions: [createBox(123, 832, 410, 162), createBox(547, 832, 410, 162)],
     },
   },

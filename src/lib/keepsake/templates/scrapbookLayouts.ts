@@ -76,7 +76,7 @@ export const SCRAPBOOK_LAYOUTS: Template['layouts'] = {
     byPhotoCount: [
       { ...POST, photos: [], hero: createSquare(540, 665, 690, -3) },
       { ...POST, photos: [createBox(215, 305, 650, 725, -3)] },
-      { ...POST, photos: [createBox(58, 320, 500, 645, -5), createBox(525, 375, 500, 645, 4)] },
+      { ...POST, photos: [createBox(58, 312, 495, 620, -5), createBox(530, 405, 495, 620, 3)] },
       {
         ...POST,
         photos: [

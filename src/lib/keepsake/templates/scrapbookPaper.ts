@@ -19,7 +19,7 @@ function rotateShapes(shapes: ShapeLayer[], box: Box): ShapeLayer[] {
   return shapes.map((shape) => ({ ...shape, transform: getRotationTransform(box) }));
 }
 
-/** The phones draw no SVG filters, so translucent outlines stand in for a blurred shadow. */
+/** Translucent outlines approximate a blurred shadow without an SVG filter. */
 function createSheet(createPath: (box: Box) => string, box: Box, fill: string): ShapeLayer[] {
   const shadowPath = createPath({ ...box, y: box.y + 4 });
   const shadows = [16, 10, 4].map((strokeWidth) => ({
