@@ -27,6 +27,18 @@ const nativeAdapterZone = {
   from: './src/services/native',
 };
 
+// Metro bundles everything that a package index exports. For zod that is 500 KB, mostly locales.
+const PACKAGE_INDEXES = [
+  'zod',
+  'lodash',
+  'date-fns',
+  '@expo/vector-icons',
+  '@hookform/resolvers/zod',
+].map((name) => ({
+  name,
+  message: 'Import a subpath, such as zod/v3, lodash/chunk or @hookform/resolvers/standard-schema.',
+}));
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 module.exports = defineConfig([
@@ -47,6 +59,7 @@ module.exports = defineConfig([
           zones: [...layerZones, nativeAdapterZone, { target: './src', from: ['./dev', './test'] }],
         },
       ],
+      'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES }],
       'no-restricted-globals': ['error', '__DEV__', 'crypto', 'document', 'window', 'localStorage'],
       'no-restricted-properties': [
         'error',
@@ -70,7 +83,10 @@ module.exports = defineConfig([
   {
     files: ['src/lib/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|@expo)($|[-/])' }] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: PACKAGE_INDEXES, patterns: [{ regex: '^(react|expo|@expo)($|[-/])' }] },
+      ],
     },
   },
 ]);

@@ -1,6 +1,6 @@
 // Exports keepsakes through the app's Share button and joins the files into contact sheets.
 // Each template gets a sheet with a column for each case and a row for each format.
-// Usage: node scripts/keepsakeSheets.mjs [sheetName ...] [--url DEV_SERVER_URL]
+// Usage: npm run keepsakes:sheets -- [sheetName ...] [--url DEV_SERVER_URL]
 import { chromium } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';

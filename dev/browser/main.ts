@@ -8,7 +8,9 @@ import { createBrowserServices } from './services';
 
 async function startPreview() {
   const services = createBrowserServices();
-  await startFileServer();
+  const fileServer = startFileServer();
+  // This Week shows no stored file, and a phone has no file server to wait for.
+  if (location.pathname !== '/') await fileServer;
   const query = new URLSearchParams(location.search);
   await seedRequestedScenario(services, query);
   applyQueryOptions(query);

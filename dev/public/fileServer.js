@@ -15,7 +15,11 @@ async function serveFile(uri) {
   return new Response(blob, { status: blob ? 200 : 404 });
 }
 
-self.addEventListener('install', () => self.skipWaiting());
+self.addEventListener('install', (event) => {
+  self.skipWaiting();
+  // Other requests do not wait for this worker to start.
+  event.addRoutes?.({ condition: { not: { urlPattern: '/files/*' } }, source: 'network' });
+});
 self.addEventListener('message', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);

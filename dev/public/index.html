@@ -30,6 +30,12 @@
         field-sizing: content;
       }
 
+      /* A covered screen keeps its layout on a phone. At zero height, FlashList mounts every row. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* The safe-area library measures this element. The insets are a small and a notched phone's. */
       body > div[style*='safe-area-inset'] {
         padding-top: 20px !important;

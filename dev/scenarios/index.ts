@@ -9,6 +9,7 @@ import type { Birth } from '@/types/pregnancy';
 
 import { setDevOption } from '../browser/devOptions';
 import { LONG_TEXT_ENTRIES } from './sampleJournal';
+import { seedBulkJournal } from './seedBulkJournal';
 import { seedPregnancy } from './seedPregnancy';
 
 const PREGNANCY_LIST_KEY = 'plumlet.pregnancyList';
@@ -43,6 +44,9 @@ export const SCENARIOS: Record<string, (context: AppContext) => Promise<void>> =
       label: 'The one we waited such a long time for',
       entries: LONG_TEXT_ENTRIES,
     }),
+  manyPhotos: (context) => seedBulkJournal(context, 40, 200),
+  usualJournal: (context) => seedBulkJournal(context, 200, 500),
+  largeJournal: (context) => seedBulkJournal(context, 2000, 5000),
   async twoPregnancies(context) {
     await seedPregnancy(context, {
       elapsedDays: 900,

@@ -14,7 +14,10 @@ const textureFilter = readFileSync(path.join(SOURCE_DIRECTORY, 'texture-filter.s
 /** Returns the source SVG with its content wrapped in the gouache filter. */
 export function readTexturedSvg(setName, illustrationName) {
   return readFileSync(path.join(SOURCE_DIRECTORY, setName, `${illustrationName}.svg`), 'utf8')
-    .replace(/<svg[^>]*>/, (openingTag) => `${openingTag}${textureFilter}<g filter="url(#gouache)">`)
+    .replace(
+      /<svg[^>]*>/,
+      (openingTag) => `${openingTag}${textureFilter}<g filter="url(#gouache)">`,
+    )
     .replace(/<\/svg>\s*$/, '</g></svg>');
 }
 

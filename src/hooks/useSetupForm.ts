@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
@@ -27,7 +27,7 @@ export function useSetupForm(editedView: PregnancyView | null) {
   const confirmArchive = useArchiveConfirmation();
   const form = useForm({
     defaultValues: getInitialSetupValues(editedView?.pregnancy),
-    resolver: zodResolver(createSetupSchema(useToday(), editedView?.pregnancy)),
+    resolver: standardSchemaResolver(createSetupSchema(useToday(), editedView?.pregnancy)),
   });
   const disableExitGuard = useExitGuard(form.formState.isDirty);
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 /** Counts code points, so a character outside the Basic Multilingual Plane counts once. */
 export function countCharacters(text: string): number {

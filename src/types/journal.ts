@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDateSchema, idSchema, timestampSchema } from './common';
 import type { Trimester } from './pregnancy';
@@ -11,9 +11,9 @@ export const photoSchema = z.object({
   /** `<capture day>_<id>.jpg`, in both the photo and the thumbnail directory. */
   fileName: z.string().regex(/^[\w-]+\.jpg$/),
   /** The camera's wall-clock time, `YYYY-MM-DDTHH:mm:ss`, with no time zone. */
-  takenAt: z.iso.datetime({ local: true }),
-  width: z.int().positive(),
-  height: z.int().positive(),
+  takenAt: z.string().datetime({ local: true }),
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
   source: photoSourceSchema,
   /** Hash of the picked file's bytes, for duplicate detection. */
   contentHash: z.string(),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { timestampSchema } from './common';
 
@@ -11,7 +11,7 @@ export const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   remindersOn: z.boolean(),
   /** Local time, `HH:mm`. */
-  reminderTime: z.iso.time({ precision: -1 }),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   discreetReminders: z.boolean(),
   reminderOfferDismissed: z.boolean(),
   analyticsOn: z.boolean(),

@@ -15,11 +15,16 @@ export function createFakeKeyValueStore() {
     return value;
   }
 
-  return {
+  const store = {
     values,
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
     setItem: async (key, value) => void values.set(key, value),
+    // Not atomic, as on iOS.
+    async multiSet(pairs) {
+      for (const [key, value] of pairs) await store.setItem(key, value);
+    },
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
   };
+  return store;
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -29,7 +29,7 @@ export function BirthForm({ view }: { view: PregnancyView }) {
   const dateRange = { startDate: view.lmpDate, endDate: today };
   const { control, formState, handleSubmit } = useForm({
     defaultValues: getInitialBirthValues(view, today, units),
-    resolver: zodResolver(createBirthSchema(dateRange, units)),
+    resolver: standardSchemaResolver(createBirthSchema(dateRange, units)),
   });
   const disableExitGuard = useExitGuard(formState.isDirty);
 

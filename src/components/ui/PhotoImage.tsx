@@ -9,12 +9,36 @@ import type { Photo } from '@/types/journal';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Column } from './Layout';
 
 interface PhotoImageProps {
   photo: Photo;
   /** Lists use thumbnails only. `full` is decoded at the size of the box, `zoomable` at its own. */
   resolution?: 'thumbnail' | 'full' | 'zoomable';
   style?: StyleProp<ViewStyle>;
+}
+
+const MIN_CAPTION_BOX_HEIGHT = 70;
+
+function MissingPhoto() {
+  const [hasRoomForCaption, setHasRoomForCaption] = useState(true);
+  return (
+    <Column
+      align="center"
+      justify="center"
+      onLayout={({ nativeEvent }) =>
+        setHasRoomForCaption(nativeEvent.layout.height >= MIN_CAPTION_BOX_HEIGHT)
+      }
+      style={StyleSheet.absoluteFill}
+    >
+      <Icon name="image" color="textMuted" />
+      {hasRoomForCaption && (
+        <AppText variant="smallLabel" color="textMuted" align="center" maxFontSizeMultiplier={1}>
+          Photo missing
+        </AppText>
+      )}
+    </Column>
+  );
 }
 
 /** A journal photo that covers its box, or a placeholder when the file cannot be loaded. */
@@ -29,12 +53,7 @@ export function PhotoImage({ photo, resolution = 'thumbnail', style }: PhotoImag
   return (
     <View style={[styles.box, style]}>
       {failedUri === uri ? (
-        <>
-          <Icon name="image" color="textMuted" />
-          <AppText variant="smallLabel" color="textMuted" align="center" maxFontSizeMultiplier={1}>
-            Photo missing
-          </AppText>
-        </>
+        <MissingPhoto />
       ) : (
         <Image
           source={{ uri }}
@@ -55,8 +74,6 @@ export function PhotoImage({ photo, resolution = 'thumbnail', style }: PhotoImag
 
 const useStyles = createStylesHook((colors) => ({
   box: {
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.track,
   },

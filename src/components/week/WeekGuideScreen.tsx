@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
-import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +15,6 @@ import type { Countdown, PregnancyView } from '@/lib/pregnancy/pregnancyView';
 
 import { ArchiveOfferCard } from './ArchiveOfferCard';
 import { CountdownCard } from './CountdownCard';
-import { PregnancyLinks } from './PregnancyLinks';
 import { SizeCard } from './SizeCard';
 import { WeekDetails } from './WeekDetails';
 import { WriteEntryButton } from './WriteEntryButton';
@@ -32,6 +30,8 @@ export function WeekGuideScreen({
   const currentWeek = countdown.age.week;
   const [week, setWeek] = useState(currentWeek);
   const isCurrentWeek = week === currentWeek;
+  // The cards below the first screenful render after the size card has been drawn.
+  const detailsWeek = useDeferredValue<number | null>(week, null);
   const weekDates = getWeekDateRange(view.lmpDate, week);
 
   // A tap on a reminder or a widget must show the current week.
@@ -80,14 +80,7 @@ export function WeekGuideScreen({
       <EntranceView index={2}>
         <WriteEntryButton view={view} week={week} />
       </EntranceView>
-      <ReminderOfferCard />
-      <EntranceView index={3}>
-        <WeekDetails week={week} />
-      </EntranceView>
-      <PregnancyLinks />
-      <AppText variant="caption" color="textMuted" align="center">
-        Lengths and weights are averages. Plumlet is not medical advice: ask your doctor or midwife.
-      </AppText>
+      {detailsWeek !== null && <WeekDetails week={detailsWeek} />}
     </Screen>
   );
 }

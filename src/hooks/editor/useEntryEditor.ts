@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -26,7 +26,7 @@ export function useEntryEditor(view: PregnancyView, entry: Entry | undefined, in
 
   const form = useForm<Draft>({
     defaultValues: initialDraft,
-    resolver: zodResolver(createDraftInputSchema(view, entry)),
+    resolver: standardSchemaResolver(createDraftInputSchema(view, entry)),
   });
   const hasChanges = useWatch({
     control: form.control,

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema, timestampSchema } from '@/types/common';
 import { entrySchema, type Entry } from '@/types/journal';
@@ -16,7 +16,7 @@ export const THUMBNAIL_DIRECTORY = 'thumbnails/';
 /** The fields that every format version keeps. */
 export const manifestHeaderSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  formatVersion: z.int().positive(),
+  formatVersion: z.number().int().positive(),
 });
 
 function hasUniqueIds(items: { id: string }[]): boolean {

@@ -59,7 +59,7 @@ export function movePhotoToDate(
       await writeEntryPhotos(writer, targetEntry, [...targetEntry.photos, movedPhoto]);
     }
     await removePhotoFromEntry(writer, sourceEntry, photoId);
-    await deletePhotoFiles(context.services.fileStore, [photo]);
+    await deletePhotoFiles(context.services.fileStore, writer.filterUnreferencedPhotos([photo]));
     return movedPhoto;
   });
 }

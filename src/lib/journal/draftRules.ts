@@ -1,6 +1,5 @@
-import * as z from 'zod';
-
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
+import { calendarDateSchema } from '@/types/common';
 import { draftSchema, type Draft, type Entry, type Photo } from '@/types/journal';
 
 import { isDateInRange } from '../dates/calendarDate';
@@ -64,12 +63,10 @@ export function createDraftInputSchema(
   const endDate = formatDate(entryDateRange.endDate, 'longWithYear');
   return draftSchema
     .extend({
-      date: z.iso
-        .date()
-        .refine(
-          (date) => date === entry?.date || isDateInRange(date, entryDateRange),
-          `Choose a day between ${startDate} and ${endDate}.`,
-        ),
+      date: calendarDateSchema.refine(
+        (date) => date === entry?.date || isDateInRange(date, entryDateRange),
+        `Choose a day between ${startDate} and ${endDate}.`,
+      ),
       title: createTextSchema(MAX_TITLE_LENGTH),
       body: createTextSchema(MAX_BODY_LENGTH),
     })

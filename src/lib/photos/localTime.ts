@@ -1,12 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDateSchema, type CalendarDate } from '@/types/common';
 
 /** Wall-clock time, `YYYY-MM-DDTHH:mm:ss`, with no time zone. */
 export type LocalTime = string;
 
-const timeOfDaySchema = z.iso.time({ precision: 0 }).catch('12:00:00');
+const timeOfDaySchema = z.string().time({ precision: 0 }).catch('12:00:00');
 
 export function toLocalTime(instant: Date): LocalTime {
   return lightFormat(instant, "yyyy-MM-dd'T'HH:mm:ss");

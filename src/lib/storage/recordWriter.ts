@@ -87,7 +87,7 @@ export function createRecordWriter(
     });
     const pairs = updates.map(({ key, record }) => [key, serializeRecord(record)] as const);
     try {
-      for (const [key, text] of pairs) await keyValueStore.setItem(key, text);
+      await keyValueStore.multiSet(pairs);
     } catch (error) {
       await rollBackKeys(updates.map(({ key }) => key));
       throw error;

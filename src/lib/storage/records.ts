@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { draftSchema, entrySchema } from '@/types/journal';
 import { pregnancyListSchema } from '@/types/pregnancy';
@@ -27,8 +27,8 @@ export type DataRecord = z.infer<typeof recordSchema>;
 /** `revision` increases with each write to the record's key. */
 export type StoredRecord = DataRecord & { revision: number };
 
-const versionSchema = z.object({ schemaVersion: z.int().positive() });
-const revisionSchema = z.object({ revision: z.int().positive() });
+const versionSchema = z.object({ schemaVersion: z.number().int().positive() });
+const revisionSchema = z.object({ revision: z.number().int().positive() });
 
 export class NewerSchemaError extends Error {}
 
