@@ -33,8 +33,15 @@ export async function chooseFiles(page, name, files) {
 
 /** Opens the date field `label`, pages the calendar by `monthOffset` and selects `day`. */
 export async function selectDate(page, label, { monthOffset = 0, day }) {
-  const pageButtons = Array(Math.abs(monthOffset)).fill(monthOffset < 0 ? 'Prev' : 'Next');
-  await pressControls(page, new RegExp(`^${label}:`), ...pageButtons, String(day));
+  const pageButtons = Array(Math.abs(monthOffset)).fill(
+    monthOffset < 0 ? 'Previous month' : 'Next month',
+  );
+  await pressControls(
+    page,
+    new RegExp(`^${label}:`),
+    ...pageButtons,
+    new RegExp(`^\\w+day, \\w+ ${day},`),
+  );
 }
 
 export function scrollToText(page, text) {

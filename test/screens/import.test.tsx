@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, launchApp, pressButton, pressControl, relaunchApp } from '../support/app';
+import {
+  enterText,
+  flushAsyncWork,
+  launchApp,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from '../support/app';
 import { createPregnancyContext } from '../support/builders';
 import { buildCaptureOptions, createJpeg, mockPickerSelection } from '../support/images';
 import { listCacheFileNames, listPhotoCounts } from '../support/importPhotos';
@@ -19,6 +26,7 @@ async function importSelection(optionsList, buttonName = 'Choose photos') {
   await mockPickerSelection(context.services, optionsList);
   await pressButton(buttonName);
   await screen.findByText('Done');
+  await flushAsyncWork();
 }
 
 /** Awaits `interceptor` before the second photo is decoded. */
@@ -119,7 +127,7 @@ describe('Set date', () => {
 
   it('moves one photo', async () => {
     await pressButton('Set date: b.jpg');
-    await pressButton('4');
+    await pressButton(/day, January 4,/);
     expect(listPhotoCounts(context)).toEqual([
       ['2027-01-04', 1],
       ['2027-01-09', 2],
@@ -130,7 +138,7 @@ describe('Set date', () => {
     await pressControl('checkbox', 'Select a.jpg');
     await pressControl('checkbox', 'Select c.jpg');
     await pressButton('Set date for 2 photos');
-    await pressButton('4');
+    await pressButton(/day, January 4,/);
     expect(listPhotoCounts(context)).toEqual([
       ['2027-01-04', 2],
       ['2027-01-09', 1],
@@ -139,9 +147,9 @@ describe('Set date', () => {
 
   it('moves every photo that has no date yet', async () => {
     await pressButton('Set date: b.jpg');
-    await pressButton('4');
+    await pressButton(/day, January 4,/);
     await pressButton('Set one date for all 2');
-    await pressButton('6');
+    await pressButton(/day, January 6,/);
     expect(listPhotoCounts(context)).toEqual([
       ['2027-01-04', 1],
       ['2027-01-06', 2],
@@ -150,9 +158,9 @@ describe('Set date', () => {
 
   it('corrects a date that was set', async () => {
     await pressButton('Set date: b.jpg');
-    await pressButton('4');
+    await pressButton(/day, January 4,/);
     await pressButton('Change: b.jpg');
-    await pressButton('5');
+    await pressButton(/day, January 5,/);
     expect(screen.getByText('Now on Jan 5')).toBeOnTheScreen();
   });
 });

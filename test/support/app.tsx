@@ -13,12 +13,17 @@ jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The tab navigator updates its state this long after it mounts.
+const TAB_TRANSITION_MS = 60;
+
 const appStateListeners = new Set();
 
-/** Lets the promises and the zero-delay timers that an event started finish. */
-export function flushAsyncWork() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+/** Lets the promises and the timers that an event started finish. */
+export function flushAsyncWork(delayMs = 0) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
+
+afterEach(() => flushAsyncWork());
 
 /** Starts the whole app on `services` and returns its context. */
 export async function launchApp(services = createTestServices(), initialUrl = '/') {
@@ -36,7 +41,7 @@ export async function launchApp(services = createTestServices(), initialUrl = '/
   // `renderRouter` fakes every timer.
   freezeDate(Date.now());
   await act(() => context.database.load());
-  await flushAsyncWork();
+  await flushAsyncWork(TAB_TRANSITION_MS);
   return context;
 }
 
@@ -69,7 +74,7 @@ export async function enterText(label, text) {
 export async function selectDate(label, { monthOffset = 0, day }) {
   await pressButton(new RegExp(`^${label}:`));
   for (let step = 0; step < Math.abs(monthOffset); step += 1) {
-    await pressButton(monthOffset < 0 ? 'Prev' : 'Next');
+    await pressButton(monthOffset < 0 ? 'Previous month' : 'Next month');
   }
-  await pressButton(String(day));
+  await pressButton(new RegExp(`^\\w+day, \\w+ ${day},`));
 }

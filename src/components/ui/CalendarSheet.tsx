@@ -1,22 +1,22 @@
-import { parseISO } from 'date-fns/parseISO';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { useCalendar } from '@marceloterreiro/flash-calendar';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, TYPE_SCALE } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAppContext } from '@/hooks/useAppContext';
-import { createStylesHook } from '@/hooks/useTheme';
-import { toCalendarDate } from '@/lib/dates/calendarDate';
+import { useToday } from '@/hooks/useToday';
+import { clampDate, getMonthStart } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
 import type { CalendarDate, DateRange } from '@/types/common';
 
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
-import { Icon } from './Icon';
+import { CalendarDay, DAY_HEIGHT } from './CalendarDay';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
 
-const WEEKDAYS_HEIGHT = 32;
+// The grid always has room for this many rows, so the month arrows stay under the thumb.
 const MAX_ROW_COUNT = 6;
-
-const NAVIGATION_ICONS = {
-  IconPrev: <Icon name="chevron-left" color="teal" size={24} />,
-  IconNext: <Icon name="chevron-right" color="teal" size={24} />,
-};
 
 interface CalendarSheetProps {
   title: string;
@@ -28,61 +28,88 @@ interface CalendarSheetProps {
 
 export function CalendarSheet({ title, value, range, onSelect, onClose }: CalendarSheetProps) {
   const { device } = useAppContext().services;
-  const styles = useStyles();
+  const today = useToday();
+  const initialDate = range ? clampDate(value ?? today, range) : (value ?? today);
+  const [month, setMonth] = useState(getMonthStart(initialDate));
+  const nextMonth = getMonthStart(month, 1);
+
+  const { weeksList } = useCalendar({
+    calendarMonthId: month,
+    calendarMinDateId: range?.startDate,
+    calendarMaxDateId: range?.endDate,
+    calendarFirstDayOfWeek:
+      device.getLocalePreferences().firstDayOfWeek === 1 ? 'monday' : 'sunday',
+    // The default constructs an `Intl.DateTimeFormat` for each day.
+    getCalendarDayFormat: (date) => String(date.getDate()),
+  });
 
   return (
     <BottomSheet title={title} onClose={onClose} horizontalPadding={SPACING.xs}>
-      <DateTimePicker
-        mode="single"
-        date={value ? parseISO(value) : undefined}
-        minDate={range && parseISO(range.startDate)}
-        maxDate={range && parseISO(range.endDate)}
-        onChange={({ date }) => date instanceof Date && onSelect(toCalendarDate(date))}
-        firstDayOfWeek={device.getLocalePreferences().firstDayOfWeek}
-        weekdaysHeight={WEEKDAYS_HEIGHT}
-        containerHeight={WEEKDAYS_HEIGHT + MAX_ROW_COUNT * (MIN_TARGET_SIZE + SPACING.xs)}
-        components={NAVIGATION_ICONS}
-        styles={styles}
-      />
+      <Row justify="space-between" style={styles.monthRow}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          variant="plain"
+          color="teal"
+          disabled={range && month <= range.startDate}
+          onPress={() => setMonth(getMonthStart(month, -1))}
+        />
+        <AppText
+          aria-live="polite"
+          variant="figure"
+          color="terracotta"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {formatDate(month, 'month')}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          variant="plain"
+          color="teal"
+          disabled={range && nextMonth > range.endDate}
+          onPress={() => setMonth(nextMonth)}
+        />
+      </Row>
+      <Column gap="xs">
+        <Row aria-hidden>
+          {weeksList[0]?.map(({ id }) => (
+            <AppText
+              key={id}
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={1}
+              style={styles.weekday}
+            >
+              {formatDate(id, 'shortWeekday')}
+            </AppText>
+          ))}
+        </Row>
+        <Column style={styles.grid}>
+          {weeksList.map((days, rowIndex) => (
+            <Row key={rowIndex}>
+              {days.map((day, columnIndex) => (
+                <Column key={columnIndex} fill>
+                  {!day.isDifferentMonth && (
+                    <CalendarDay
+                      day={day}
+                      isSelected={day.id === value}
+                      onPress={() => onSelect(day.id)}
+                    />
+                  )}
+                </Column>
+              ))}
+            </Row>
+          ))}
+        </Column>
+      </Column>
     </BottomSheet>
   );
 }
 
-const useStyles = createStylesHook((colors) => {
-  const target = {
-    minWidth: MIN_TARGET_SIZE,
-    minHeight: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.field,
-  } as const;
-  const label = { ...TYPE_SCALE.heading, color: colors.text };
-  const selected = { backgroundColor: colors.accent };
-  const selectedLabel = { color: colors.onAccent };
-
-  return {
-    header: { paddingHorizontal: SPACING.sm },
-    button_prev: target,
-    button_next: target,
-    month_selector: target,
-    month_selector_label: label,
-    year_selector: target,
-    year_selector_label: label,
-    weekday_label: { ...TYPE_SCALE.caption, color: colors.textMuted },
-    day: target,
-    day_label: label,
-    today: { backgroundColor: colors.tealContainer },
-    today_label: { color: colors.teal },
-    disabled: { opacity: 0.3 },
-    selected,
-    selected_label: selectedLabel,
-    month: target,
-    month_label: label,
-    selected_month: selected,
-    selected_month_label: selectedLabel,
-    year: target,
-    year_label: label,
-    selected_year: selected,
-    selected_year_label: selectedLabel,
-  };
+const styles = StyleSheet.create({
+  monthRow: { paddingHorizontal: SPACING.md, marginBottom: -SPACING.sm },
+  weekday: { flex: 1 },
+  grid: { height: MAX_ROW_COUNT * DAY_HEIGHT },
 });

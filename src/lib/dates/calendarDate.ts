@@ -10,6 +10,12 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
+  const instant = new Date(date);
+  instant.setUTCMonth(instant.getUTCMonth() + monthOffset, 1);
+  return instant.toISOString().slice(0, 10);
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;

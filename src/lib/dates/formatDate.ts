@@ -13,6 +13,10 @@ const DATE_STYLES = {
   weekday: { weekday: 'long', month: 'long', day: 'numeric' },
   /** Saturday, January 9, 2027 */
   weekdayWithYear: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Sat */
+  shortWeekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
