@@ -8,8 +8,8 @@ import { AppShell } from '@/components/shell/AppShell';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
 import { FONT_ASSETS } from '@/constants/fonts';
+import { useAppLockState } from '@/hooks/lock/useAppLockState';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAppLockState } from '@/hooks/useAppLock';
 import { useStoredData } from '@/hooks/useStoredData';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { describeError } from '@/lib/errors';
 
-import { useSnackbar } from './useFeedback';
+import { useSnackbar } from './useSnackbar';
 
 const DEFAULT_ERROR_MESSAGE = 'That couldn’t be saved. Please try again.';
 

@@ -5,7 +5,7 @@ import { useRef } from 'react';
 import type { ConfirmationOptions } from '@/stores/confirmationStore';
 
 import { useAction } from './useAction';
-import { useConfirmation } from './useFeedback';
+import { useConfirmation } from './useConfirmation';
 
 const DISCARD_CONFIRMATION: ConfirmationOptions = {
   title: 'Discard your changes?',

@@ -2,7 +2,7 @@ import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
 
 import { describeStorageError } from '@/lib/recovery/recoveryMessages';
-import { TaskAbortedError, type TaskOptions, type TaskProgress } from '@/lib/storage/taskProgress';
+import { TaskAbortedError, type TaskOptions, type TaskProgress } from '@/lib/taskProgress';
 
 import { useAction } from './useAction';
 

@@ -1,3 +1,4 @@
+import { createWidgetSync } from '@/lib/widgets/widgetSync';
 import { Platform } from 'react-native';
 import {
   registerWidgetTaskHandler,
@@ -7,7 +8,6 @@ import {
 
 import fruitIllustrations from '@/assets/illustrations/fruit';
 import { setActivePregnancy, updatePregnancy } from '@/lib/pregnancy/savePregnancy';
-import { createWidgetSync } from '@/lib/widgets/widgetTimeline';
 // The extension keeps the iOS preset from resolving widgets.ios.ts.
 import { createNativeWidgets } from '@/services/native/widgets.ts';
 import { registerWidgetTask } from '@/widgets/registerWidgetTask';

@@ -5,7 +5,7 @@ import { runInNewContext } from 'node:vm';
 import sharp from 'sharp';
 
 import { setActivePregnancy } from '@/lib/pregnancy/savePregnancy';
-import { createWidgetSync } from '@/lib/widgets/widgetTimeline';
+import { createWidgetSync } from '@/lib/widgets/widgetSync';
 import { createNativeWidgets } from '@/services/native/widgets.ios';
 
 import { createPregnancyContext } from '../support/builders';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
 import { CreateBackupCard } from '@/components/backup/CreateBackupCard';
-import { PageIntroduction } from '@/components/recovery/PageIntroduction';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
 import { PageHeader } from '@/components/ui/PageHeader';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
 
 export default function BackupRoute() {

@@ -1,6 +1,6 @@
 import { BirthForm } from '@/components/pregnancies/BirthForm';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function BirthRoute() {
   const view = useActivePregnancyView();

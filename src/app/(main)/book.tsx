@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { BookScreen } from '@/components/book/BookScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { usePregnancyView } from '@/hooks/usePregnancy';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { useStoredData } from '@/hooks/useStoredData';
 
 export default function BookRoute() {

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { BumpComparison } from '@/components/compare/BumpComparison';
 import { EmptyComparison } from '@/components/compare/EmptyComparison';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEntries } from '@/hooks/useEntries';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useEntries } from '@/hooks/journal/useEntries';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { getDefaultPair, listPhotoOptions } from '@/lib/keepsake/photoOptions';
 
 export default function CompareRoute() {

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { EntryEditor } from '@/components/editor/EntryEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { useAppContext } from '@/hooks/useAppContext';
-import { usePregnancyView } from '@/hooks/usePregnancy';
 import { getDraftForEntry, getDraftForNewEntry } from '@/lib/journal/findDraft';
 
 export default function EditorRoute() {

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import { ImportScreen } from '@/components/import/ImportScreen';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function ImportRoute() {
   const view = useActivePregnancyView();

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { KeepsakeBuilder } from '@/components/keepsake/KeepsakeBuilder';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { usePregnancyView } from '@/hooks/usePregnancy';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { useStoredData } from '@/hooks/useStoredData';
 import { formatScope, parseKeepsakeScope, type ScopeParams } from '@/lib/keepsake/scope';
 

@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { ProOfferScreen } from '@/components/paywall/ProOfferScreen';
 import { ProUnlockedScreen } from '@/components/paywall/ProUnlockedScreen';
-import { useIsAppQuiet } from '@/hooks/usePregnancy';
-import { useProPurchase } from '@/hooks/useProPurchase';
+import { useProPurchase } from '@/hooks/billing/useProPurchase';
+import { useIsAppQuiet } from '@/hooks/pregnancy/usePregnancyView';
 import { sizeThemeIdSchema } from '@/types/settings';
 
 export default function PaywallRoute() {

@@ -8,7 +8,7 @@ import { SizeThemeGroup } from '@/components/settings/SizeThemeGroup';
 import { DisclaimerCard } from '@/components/shell/DisclaimerCard';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useIsAppQuiet } from '@/hooks/usePregnancy';
+import { useIsAppQuiet } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function SettingsRoute() {
   const isQuiet = useIsAppQuiet();

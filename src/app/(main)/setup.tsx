@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { SetupForm } from '@/components/setup/SetupForm';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { usePregnancyView } from '@/hooks/usePregnancy';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function SetupRoute() {
   const { pregnancyId } = useLocalSearchParams<{ pregnancyId?: string }>();

@@ -1,6 +1,6 @@
 import { OutcomeChoices } from '@/components/pregnancies/OutcomeChoices';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function UpdatePregnancyRoute() {
   const view = useActivePregnancyView();

@@ -1,10 +1,10 @@
-import { PageIntroduction } from '@/components/recovery/PageIntroduction';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PageHeader } from '@/components/ui/PageHeader';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
 
 interface ChooseBackupScreenProps {

@@ -1,8 +1,8 @@
-import { PageIntroduction } from '@/components/recovery/PageIntroduction';
 import { PhotoProgress } from '@/components/recovery/PhotoProgress';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { PageHeader } from '@/components/ui/PageHeader';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useProgressAction } from '@/hooks/useProgressAction';

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { useBookJob } from '@/hooks/useBookJob';
-import { useBookOptions } from '@/hooks/useBookOptions';
+import { useBookJob } from '@/hooks/book/useBookJob';
+import { useBookOptions } from '@/hooks/book/useBookOptions';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 
 import { BookOptionsCard } from './BookOptionsCard';

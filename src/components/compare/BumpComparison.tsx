@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { KeepsakeComposer } from '@/components/keepsake/KeepsakeComposer';
 import { Row } from '@/components/ui/Layout';
 import { PageHeader } from '@/components/ui/PageHeader';
-import { useContentContext } from '@/hooks/keepsake/useContentContext';
+import { useContentContext } from '@/hooks/content/useContentContext';
 import { buildComparisonContent } from '@/lib/keepsake/comparisonContent';
 import type { PhotoOption, PhotoPair } from '@/lib/keepsake/photoOptions';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';

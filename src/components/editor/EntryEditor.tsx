@@ -11,7 +11,7 @@ import { PageHeader } from '@/components/ui/PageHeader';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
 import { useEntryEditor } from '@/hooks/editor/useEntryEditor';
-import { useEntry } from '@/hooks/useEntries';
+import { useEntry } from '@/hooks/journal/useEntries';
 import { hasDraftChanges } from '@/lib/journal/draftRules';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { Draft } from '@/types/journal';

@@ -7,7 +7,7 @@ import { Illustration, type IllustrationSource } from '@/components/ui/Illustrat
 import { PhotoImage } from '@/components/ui/PhotoImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_BAR_FONT_SCALE, RADIUS, type ColorName } from '@/constants/theme';
-import { useSizeComparison } from '@/hooks/useSizeComparison';
+import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useColors } from '@/hooks/useTheme';
 import { formatPhotoLabel, type EntryPhoto } from '@/lib/gallery/galleryPhotos';
 import { getTrimester } from '@/lib/pregnancy/gestation';

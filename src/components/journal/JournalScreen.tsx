@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
-import { useEntries } from '@/hooks/useEntries';
+import { useEntries } from '@/hooks/journal/useEntries';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { JournalFilter } from '@/types/journal';
@@ -16,7 +16,8 @@ import { DraftBanner } from './DraftBanner';
 import { FilterBar } from './FilterBar';
 import { JournalHeader } from './JournalHeader';
 import { SearchBar } from './SearchBar';
-import { SearchResults, Timeline } from './Timeline';
+import { SearchResults } from './SearchResults';
+import { Timeline } from './Timeline';
 
 interface JournalScreenProps {
   view: PregnancyView;

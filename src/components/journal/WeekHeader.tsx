@@ -1,4 +1,4 @@
-import { useSizeComparison } from '@/hooks/useSizeComparison';
+import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { formatDateRange } from '@/lib/dates/formatDate';
 import { getWeekDateRange } from '@/lib/pregnancy/gestation';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';

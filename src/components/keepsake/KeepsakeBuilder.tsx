@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { PageHeader } from '@/components/ui/PageHeader';
-import { useContentContext } from '@/hooks/keepsake/useContentContext';
-import { useEntries } from '@/hooks/useEntries';
+import { useContentContext } from '@/hooks/content/useContentContext';
+import { useEntries } from '@/hooks/journal/useEntries';
 import { formatEmptyTitle } from '@/lib/journal/filterEntries';
 import { buildKeepsakeContent } from '@/lib/keepsake/content';
 import {

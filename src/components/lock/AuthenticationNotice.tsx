@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
-import { useAppLockState } from '@/hooks/useAppLock';
+import { useAppLockState } from '@/hooks/lock/useAppLockState';
 import type { AuthenticationResult } from '@/services/authentication';
 
 const MESSAGES: Partial<Record<AuthenticationResult, string>> = {

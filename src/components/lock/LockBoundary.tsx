@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Layout';
 import { ScreenFrame } from '@/components/ui/Screen';
+import { useAppLockState } from '@/hooks/lock/useAppLockState';
 import { AnnouncementsMutedContext } from '@/hooks/useAnnouncement';
-import { useAppLockState } from '@/hooks/useAppLock';
 import { isAppCovered } from '@/lib/lock/appLock';
 
 import { LockScreen } from './LockScreen';

@@ -9,9 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { FREE_THEME_ID } from '@/constants/sizeThemes';
 import { SPACING } from '@/constants/theme';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
-import { useProPrice } from '@/hooks/useProPrice';
-import type { ProPurchase } from '@/hooks/useProPurchase';
+import { useProPrice } from '@/hooks/billing/useProPrice';
+import type { ProPurchase } from '@/hooks/billing/useProPurchase';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { sizeThemeIdSchema } from '@/types/settings';
 
 import { PurchaseActions } from './PurchaseActions';

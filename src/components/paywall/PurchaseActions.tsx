@@ -1,7 +1,7 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { navigateBack } from '@/components/ui/navigateBack';
-import type { PriceState } from '@/hooks/useProPrice';
-import type { ProPurchase } from '@/hooks/useProPurchase';
+import type { PriceState } from '@/hooks/billing/useProPrice';
+import type { ProPurchase } from '@/hooks/billing/useProPurchase';
 
 interface PurchaseActionsProps {
   purchase: ProPurchase;

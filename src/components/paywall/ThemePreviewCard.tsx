@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
-import { useThemePreview } from '@/hooks/useThemePreview';
+import { useThemePreview } from '@/hooks/billing/useThemePreview';
 import type { SizeThemeId } from '@/types/settings';
 
 import { ThemeTile } from './ThemeTile';

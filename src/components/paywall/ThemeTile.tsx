@@ -1,8 +1,8 @@
 import { Illustration } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Layout';
 import { RADIUS, type ColorName } from '@/constants/theme';
+import { useThemePreview } from '@/hooks/billing/useThemePreview';
 import { useAppColorScheme, useColors } from '@/hooks/useTheme';
-import { useThemePreview } from '@/hooks/useThemePreview';
 import type { SizeThemeId } from '@/types/settings';
 
 const LIGHT_BACKGROUNDS: Record<SizeThemeId, ColorName> = {

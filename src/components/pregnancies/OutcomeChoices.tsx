@@ -11,7 +11,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useConfirmation } from '@/hooks/useFeedback';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useToday } from '@/hooks/useToday';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import { updatePregnancy } from '@/lib/pregnancy/savePregnancy';

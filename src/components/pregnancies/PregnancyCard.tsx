@@ -10,13 +10,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/theme';
-import { useEntries } from '@/hooks/useEntries';
+import { useSizeComparison } from '@/hooks/content/useSizeComparison';
+import { useEntries } from '@/hooks/journal/useEntries';
 import {
   useActivateAction,
   useArchiveAction,
   useDeletePregnancyAction,
-} from '@/hooks/usePregnancyActions';
-import { useSizeComparison } from '@/hooks/useSizeComparison';
+} from '@/hooks/pregnancy/usePregnancyActions';
 import { formatDateRange } from '@/lib/dates/formatDate';
 import { formatJournalCounts } from '@/lib/journal/journalCounts';
 import { getPregnancyTitle } from '@/lib/pregnancy/pregnancyTitles';

@@ -1,7 +1,7 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSnackbar } from '@/hooks/useFeedback';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { shareWriting } from '@/lib/recovery/exportWriting';
 import { describeStorageError } from '@/lib/recovery/recoveryMessages';
 

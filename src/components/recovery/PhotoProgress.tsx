@@ -2,7 +2,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import type { TaskProgress } from '@/lib/storage/taskProgress';
+import type { TaskProgress } from '@/lib/taskProgress';
 import { formatCount } from '@/lib/text';
 
 interface PhotoProgressProps {

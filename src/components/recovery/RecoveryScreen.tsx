@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useReloadAction } from '@/hooks/recovery/useReloadAction';
@@ -16,7 +17,6 @@ import { NEWER_DATA_MESSAGE } from '@/lib/recovery/recoveryMessages';
 import { repairJournal, type RepairReport } from '@/lib/recovery/repairJournal';
 
 import { ExportWritingButton } from './ExportWritingButton';
-import { PageIntroduction } from './PageIntroduction';
 import { PhotoExportCard } from './PhotoExportCard';
 
 interface RecoveryScreenProps {

@@ -4,13 +4,13 @@ import { BulletList } from '@/components/ui/BulletList';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { Column } from '@/components/ui/Layout';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ExportWritingButton } from './ExportWritingButton';
 import { JournalCountTiles } from './JournalCountTiles';
-import { PageIntroduction } from './PageIntroduction';
 
 interface ReportScreenProps {
   title: string;

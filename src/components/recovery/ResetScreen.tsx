@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Column, Row } from '@/components/ui/Layout';
+import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSnackbar } from '@/hooks/useFeedback';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { RESET_CONFIRMATION_TEXT, resetData } from '@/lib/recovery/resetData';
-
-import { PageIntroduction } from './PageIntroduction';
 
 export function ResetScreen({ onCancel }: { onCancel(): void }) {
   const context = useAppContext();

@@ -1,7 +1,7 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
-import type { MissingPermission } from '@/hooks/useReminderPermission';
+import type { MissingPermission } from '@/hooks/reminders/useReminderPermission';
 
 const MESSAGE = 'Notifications are off for Plumlet, so reminders can’t reach you yet.';
 

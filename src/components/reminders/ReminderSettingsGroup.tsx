@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow, SwitchRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
+import { useReminderPermission } from '@/hooks/reminders/useReminderPermission';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
-import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useStoredData } from '@/hooks/useStoredData';
 import { hasRemainingWeeks } from '@/lib/reminders/reminderSchedule';
 import {

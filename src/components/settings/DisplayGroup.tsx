@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING, type Tone } from '@/constants/theme';
-import { useSetting } from '@/hooks/useSetting';
+import { useSetting } from '@/hooks/settings/useSetting';
 
 const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial' },

@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import { AuthenticationNotice } from '@/components/lock/AuthenticationNotice';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
+import { useAppLockState } from '@/hooks/lock/useAppLockState';
+import { useSetting } from '@/hooks/settings/useSetting';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAppLockState } from '@/hooks/useAppLock';
-import { useSetting } from '@/hooks/useSetting';
 import { isLockEnabled } from '@/lib/lock/appLock';
 
 const LOCK_DESCRIPTION =

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/theme';
-import { useProPurchase } from '@/hooks/useProPurchase';
+import { useProPurchase } from '@/hooks/billing/useProPurchase';
 
 import { SizeThemePicker } from './SizeThemePicker';
 

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { useThemePreview } from '@/hooks/billing/useThemePreview';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
-import { useThemePreview } from '@/hooks/useThemePreview';
 import type { SizeThemeId } from '@/types/settings';
 
 interface SizeThemeOptionProps {

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { FREE_THEME_ID } from '@/constants/sizeThemes';
-import { useSetting } from '@/hooks/useSetting';
+import { useThemePreview } from '@/hooks/billing/useThemePreview';
+import { useSetting } from '@/hooks/settings/useSetting';
 import { useStoredData } from '@/hooks/useStoredData';
-import { useThemePreview } from '@/hooks/useThemePreview';
 import { getEffectiveThemeId } from '@/lib/content/sizeComparison';
 import { sizeThemeIdSchema, type SizeThemeId } from '@/types/settings';
 

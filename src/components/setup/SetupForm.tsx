@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { useSetupForm } from '@/hooks/useSetupForm';
+import { useSetupForm } from '@/hooks/pregnancy/useSetupForm';
 import { useToday } from '@/hooks/useToday';
 import { validateDating } from '@/lib/pregnancy/dating';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IllustratedText } from '@/components/ui/IllustratedText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
-import { useSizeComparison } from '@/hooks/useSizeComparison';
+import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/lib/dates/formatDate';
 import {

@@ -7,8 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { LockBoundary } from '@/components/lock/LockBoundary';
 import { ConfirmationModal } from '@/components/ui/ConfirmationModal';
 import { Snackbar } from '@/components/ui/Snackbar';
+import { useAppSwitcherProtection } from '@/hooks/lock/useAppSwitcherProtection';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAppSwitcherProtection } from '@/hooks/useAppLock';
 import { useStoredData } from '@/hooks/useStoredData';
 import { useAppColorScheme, useColors } from '@/hooks/useTheme';
 

@@ -1,11 +1,11 @@
-import { useEntitlementSync } from '@/hooks/useEntitlementSync';
-import { useJournalFilterReset } from '@/hooks/useJournalFilter';
-import { usePendingPhotos } from '@/hooks/usePendingPhotos';
-import { useReminderSync } from '@/hooks/useReminderSync';
-import { useScreenTracking } from '@/hooks/useScreenTracking';
+import { useScreenTracking } from '@/hooks/analytics/useScreenTracking';
+import { useEntitlementSync } from '@/hooks/billing/useEntitlementSync';
+import { usePendingPhotos } from '@/hooks/import/usePendingPhotos';
+import { useJournalFilterReset } from '@/hooks/journal/useJournalFilter';
+import { useReminderSync } from '@/hooks/reminders/useReminderSync';
 import { useStorageMaintenance } from '@/hooks/useStorageMaintenance';
 import { useTodayRefresh } from '@/hooks/useTodayRefresh';
-import { useWidgetSync } from '@/hooks/useWidgetSync';
+import { useWidgetSync } from '@/hooks/widgets/useWidgetSync';
 
 /** Work that belongs to no screen. Mounted only after the stored data has loaded. */
 export function BackgroundTasks() {

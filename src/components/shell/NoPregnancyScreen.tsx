@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useIsAppQuiet } from '@/hooks/usePregnancy';
+import { useIsAppQuiet } from '@/hooks/pregnancy/usePregnancyView';
 import { useStoredData } from '@/hooks/useStoredData';
 
 import { SettingsButton } from './SettingsButton';

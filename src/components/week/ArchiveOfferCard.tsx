@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IllustratedText } from '@/components/ui/IllustratedText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { useArchiveAction } from '@/hooks/usePregnancyActions';
+import { useArchiveAction } from '@/hooks/pregnancy/usePregnancyActions';
 
 export function ArchiveOfferCard() {
   const archiveAction = useArchiveAction();

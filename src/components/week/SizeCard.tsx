@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { StatTile } from '@/components/ui/StatTile';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
-import { useSizeComparison } from '@/hooks/useSizeComparison';
+import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useStoredData } from '@/hooks/useStoredData';
 import { formatLength, formatWeight } from '@/lib/content/measurements';
 import { getComparisonSubject } from '@/lib/content/sizeComparison';

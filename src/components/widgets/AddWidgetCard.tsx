@@ -8,7 +8,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { MAX_BAR_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSnackbar } from '@/hooks/useFeedback';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { WidgetFamily } from '@/services/widgets';
 

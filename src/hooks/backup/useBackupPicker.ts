@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
 import { openBackup, type Backup } from '@/lib/backup/openBackup';
 import { describeError } from '@/lib/errors';
-
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
 
 /** Picks and validates a backup. The picker's copy is deleted once it is no longer needed. */
 export function useBackupPicker() {

@@ -2,13 +2,12 @@ import throttle from 'lodash/throttle';
 import { useEffect, useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { describeError } from '@/lib/errors';
 import { discardDraft, saveDraft } from '@/lib/journal/drafts';
 import { listUnsavedDrafts } from '@/lib/journal/findDraft';
 import type { Draft } from '@/types/journal';
-
-import { useAppContext } from '../useAppContext';
-import { useAppStateListener } from '../useAppStateListener';
 
 // iOS rewrites the whole AsyncStorage manifest on each write, so not every keystroke is written.
 const AUTOSAVE_INTERVAL_MS = 400;

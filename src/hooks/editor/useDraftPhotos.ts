@@ -3,14 +3,13 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { MAX_EDITOR_PHOTO_COUNT } from '@/constants/limits';
 import { PICKER_ERROR_MESSAGE } from '@/constants/messages';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
 import { describeError } from '@/lib/errors';
 import { getDraftPhotos } from '@/lib/journal/draftRules';
 import { addPhotoToDraft } from '@/lib/journal/drafts';
 import type { PickedPhoto } from '@/services/photoPicker';
 import type { Draft, Entry } from '@/types/journal';
-
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
 
 const CAMERA_ERROR_MESSAGE = 'The camera couldn’t be opened. Please try again.';
 

@@ -3,6 +3,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useExitGuard } from '@/hooks/useExitGuard';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { describeError } from '@/lib/errors';
 import { deleteEntry } from '@/lib/journal/deleteEntry';
 import { createDraftInputSchema, hasDraftChanges } from '@/lib/journal/draftRules';
@@ -11,10 +16,6 @@ import { saveEntry } from '@/lib/journal/saveEntry';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { Draft, Entry } from '@/types/journal';
 
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
-import { useExitGuard } from '../useExitGuard';
-import { useConfirmation, useSnackbar } from '../useFeedback';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useDraftPhotos } from './useDraftPhotos';
 

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { PICKER_ERROR_MESSAGE } from '@/constants/messages';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
 import { describeError } from '@/lib/errors';
 import {
   createImportJob,
@@ -10,9 +12,6 @@ import {
   type ImportResult,
 } from '@/lib/import/importJob';
 import { deletePickedFiles, runImport } from '@/lib/import/runImport';
-
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
 
 export function useImportJob(pregnancyId: string) {
   const context = useAppContext();

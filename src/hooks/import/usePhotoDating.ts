@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { formatDate } from '@/lib/dates/formatDate';
 import type { StoredResult } from '@/lib/import/importJob';
 import { movePhotoToDate } from '@/lib/import/movePhotoToDate';
 import { formatCount } from '@/lib/text';
 import type { CalendarDate } from '@/types/common';
-
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
-import { useSnackbar } from '../useFeedback';
 
 /** The state of "Set date" for the photos that an import could not date. */
 export function usePhotoDating(onMove: (result: StoredResult) => void) {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { View } from 'react-native';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { describeError } from '@/lib/errors';
 import { exportKeepsake } from '@/lib/keepsake/exportKeepsake';
 import type { Scene } from '@/lib/keepsake/scene/types';
-
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
-import { useSnackbar } from '../useFeedback';
 
 const FAILURE_MESSAGE = 'Your picture couldn’t be made. Please try again.';
 

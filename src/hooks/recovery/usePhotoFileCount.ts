@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
 import { listPhotoFileNames } from '@/lib/storage/photoDirectory';
-
-import { useAppContext } from '../useAppContext';
 
 /** `null` while the photo directory is being listed, and when it cannot be listed. */
 export function usePhotoFileCount(): number | null {

@@ -1,6 +1,6 @@
-import { useAction } from '../useAction';
-import { useAppContext } from '../useAppContext';
-import { useSnackbar } from '../useFeedback';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSnackbar } from '@/hooks/useSnackbar';
 
 /** Loads the stored data again. On success the root layout leaves Recovery. */
 export function useReloadAction(onFailure?: () => void) {

@@ -1,7 +1,7 @@
 import type { FileStore } from '@/services/fileStore';
 
+import { CHUNK_SIZE, yieldToEventLoop } from '../files/chunks';
 import { ArchiveError } from './archiveError';
-import { CHUNK_SIZE, yieldToEventLoop } from './chunks';
 
 export interface ArchiveFile {
   size: number;

@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import type { FileStore } from '@/services/fileStore';
 
-import { CHUNK_SIZE, createByteBuffer, yieldToEventLoop } from './chunks';
+import { CHUNK_SIZE, createByteBuffer, yieldToEventLoop } from '../files/chunks';
 
 /** Calls must not overlap. */
 interface ArchiveWriter {

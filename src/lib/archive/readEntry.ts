@@ -1,9 +1,9 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
+import { CHUNK_SIZE, createByteBuffer } from '../files/chunks';
 import { ArchiveError } from './archiveError';
 import { readInteger, type ArchiveFile } from './archiveFile';
 import { assertSignature, LOCAL_HEADER, type ArchiveEntry } from './centralDirectory';
-import { CHUNK_SIZE, createByteBuffer } from './chunks';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;

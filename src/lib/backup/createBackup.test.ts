@@ -18,7 +18,7 @@ import {
   snapshotStorage,
 } from '../../../test/support/storage';
 import { getExportUri, getPhotoUri, getThumbnailUri } from '../storage/paths';
-import { TaskAbortedError } from '../storage/taskProgress';
+import { TaskAbortedError } from '../taskProgress';
 import { createBackup } from './createBackup';
 
 async function restoreOnNewPhone(source) {

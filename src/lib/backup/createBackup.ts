@@ -5,7 +5,7 @@ import { createTimestamp } from '../dates/timestamp';
 import { listPregnancyViews } from '../pregnancy/pregnancyView';
 import { getExportUri, getPhotoUri, getThumbnailUri } from '../storage/paths';
 import type { StoredData } from '../storage/storedData';
-import { processItems, type TaskOptions } from '../storage/taskProgress';
+import { processItems, type TaskOptions } from '../taskProgress';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,

@@ -3,7 +3,7 @@ import type { FileStore } from '@/services/fileStore';
 import { ArchiveError } from '../archive/archiveError';
 import { readEntry } from '../archive/readEntry';
 import { getPhotoUri, getThumbnailUri } from '../storage/paths';
-import { processItems, type TaskOptions } from '../storage/taskProgress';
+import { processItems, type TaskOptions } from '../taskProgress';
 import { listEntryFileNames, PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from './backupFormat';
 import type { Backup } from './openBackup';
 

@@ -20,7 +20,7 @@ import { setActivePregnancy, updatePregnancy } from '../pregnancy/savePregnancy'
 import { updateSettings } from '../settings/updateSettings';
 import { getPhotoUri, getThumbnailUri } from '../storage/paths';
 import { NewerSchemaError } from '../storage/records';
-import { TaskAbortedError } from '../storage/taskProgress';
+import { TaskAbortedError } from '../taskProgress';
 
 let source;
 let entryB;

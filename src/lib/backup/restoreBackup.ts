@@ -7,7 +7,7 @@ import { getExportUri } from '../storage/paths';
 import { createMissingThumbnails } from '../storage/photoDirectory';
 import type { RecordWriter } from '../storage/recordWriter';
 import type { StoredData } from '../storage/storedData';
-import type { TaskOptions } from '../storage/taskProgress';
+import type { TaskOptions } from '../taskProgress';
 import type { Manifest } from './backupFormat';
 import { extractPhotos, type Extraction } from './extractPhotos';
 import {

@@ -3,7 +3,7 @@ import type { PickedPhoto } from '@/services/photoPicker';
 import { trackEvent } from '../analytics/trackEvent';
 import type { AppContext } from '../appContext';
 import { describeError, isDiskFullError } from '../errors';
-import { deleteCacheFiles } from '../photos/fileOperations';
+import { deleteCacheFiles } from '../files/fileOperations';
 import { recordOutcome, type ImportJob, type ImportOutcome } from './importJob';
 import { importPhoto } from './importPhoto';
 

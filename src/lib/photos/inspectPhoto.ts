@@ -3,8 +3,8 @@ import type { FileStore } from '@/services/fileStore';
 import type { PickedPhoto } from '@/services/photoPicker';
 
 import { UserFacingError } from '../errors';
+import { openByteSource } from '../files/fileOperations';
 import { readCaptureTime } from './captureTime';
-import { openByteSource } from './fileOperations';
 import { checkImageIntegrity } from './imageIntegrity';
 import { toLocalTime, type LocalTime } from './localTime';
 

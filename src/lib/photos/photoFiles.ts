@@ -1,8 +1,8 @@
 import type { FileStore } from '@/services/fileStore';
 import type { Photo } from '@/types/journal';
 
+import { copyFile, deleteCacheFiles } from '../files/fileOperations';
 import { getPhotoUri, getThumbnailUri } from '../storage/paths';
-import { copyFile, deleteCacheFiles } from './fileOperations';
 import { getLocalDate, type LocalTime } from './localTime';
 
 /** A photo whose two files are encoded and still in the cache. */

@@ -5,7 +5,7 @@ import type { PickedPhoto } from '@/services/photoPicker';
 import type { PhotoSource } from '@/types/journal';
 
 import { UserFacingError } from '../errors';
-import { deleteCacheFiles, openByteSource } from './fileOperations';
+import { deleteCacheFiles, openByteSource } from '../files/fileOperations';
 import {
   encodeJpeg,
   limitSize,

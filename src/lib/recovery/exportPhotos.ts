@@ -3,7 +3,7 @@ import type { Services } from '@/services';
 import { writeArchive } from '../archive/archiveWriter';
 import { getExportUri, getPhotoUri } from '../storage/paths';
 import { listPhotoFileNames } from '../storage/photoDirectory';
-import { processItems, type TaskOptions } from '../storage/taskProgress';
+import { processItems, type TaskOptions } from '../taskProgress';
 
 // Both functions list the photo directory and read no record.
 

@@ -1,9 +1,7 @@
 import type { WidgetTimeline } from '@/services/widgets';
 import type { CalendarDate } from '@/types/common';
 
-import type { AppContext } from '../appContext';
-import { addDays, getToday } from '../dates/calendarDate';
-import { createStateSync } from '../stateSync';
+import { addDays } from '../dates/calendarDate';
 import { buildWidgetProps, NEUTRAL_WIDGET_PROPS, type WidgetData } from './widgetProps';
 
 // iOS renders every entry, with its image, at once in an extension that has about 30 MB.
@@ -18,12 +16,4 @@ export function buildWidgetTimeline(data: WidgetData, today: CalendarDate): Widg
     timeline.push({ date, props: isFull ? NEUTRAL_WIDGET_PROPS : buildWidgetProps(data, date) });
   }
   return timeline;
-}
-
-/** Returns the function that brings the widgets in line with the stored data. */
-export function createWidgetSync({ database, services }: AppContext): () => Promise<void> {
-  return createStateSync(
-    () => buildWidgetTimeline(database.getData(), getToday()),
-    (timeline) => services.widgets.updateTimeline(timeline),
-  );
 }

@@ -1,6 +1,6 @@
 import { GalleryScreen } from '@/components/gallery/GalleryScreen';
 import { NoPregnancyScreen } from '@/components/shell/NoPregnancyScreen';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function GalleryRoute() {
   const view = useActivePregnancyView();

@@ -2,7 +2,7 @@ import { NoPregnancyScreen } from '@/components/shell/NoPregnancyScreen';
 import { BirthScreen } from '@/components/week/BirthScreen';
 import { QuietScreen } from '@/components/week/QuietScreen';
 import { WeekGuideScreen } from '@/components/week/WeekGuideScreen';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function ThisWeekRoute() {
   const view = useActivePregnancyView();

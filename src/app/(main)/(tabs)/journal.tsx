@@ -1,7 +1,7 @@
 import { JournalScreen } from '@/components/journal/JournalScreen';
 import { NoPregnancyScreen } from '@/components/shell/NoPregnancyScreen';
-import { useJournalFilter } from '@/hooks/useJournalFilter';
-import { useActivePregnancyView } from '@/hooks/usePregnancy';
+import { useJournalFilter } from '@/hooks/journal/useJournalFilter';
+import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function JournalRoute() {
   const view = useActivePregnancyView();

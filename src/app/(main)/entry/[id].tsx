@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { EntryPage } from '@/components/journal/EntryPage';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEntry } from '@/hooks/useEntries';
-import { usePregnancyView } from '@/hooks/usePregnancy';
+import { useEntry } from '@/hooks/journal/useEntries';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 
 export default function EntryRoute() {
   const entry = useEntry(useLocalSearchParams<{ id: string }>().id);

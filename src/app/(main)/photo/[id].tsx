@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { PhotoViewer } from '@/components/gallery/PhotoViewer';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useGalleryPhotos } from '@/hooks/gallery/useGalleryPhotos';
-import { useEntry } from '@/hooks/useEntries';
-import { useActivePregnancyView, usePregnancyView } from '@/hooks/usePregnancy';
+import { useEntry } from '@/hooks/journal/useEntries';
+import { useActivePregnancyView, usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { listEntryPhotos } from '@/lib/gallery/galleryPhotos';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { JournalScreen } from '@/components/journal/JournalScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { usePregnancyView } from '@/hooks/usePregnancy';
+import { usePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import type { JournalFilter } from '@/types/journal';
 
 export default function ArchivedJournalRoute() {

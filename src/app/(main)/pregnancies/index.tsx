@@ -6,7 +6,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useIsAppQuiet } from '@/hooks/usePregnancy';
+import { useIsAppQuiet } from '@/hooks/pregnancy/usePregnancyView';
 import { useStoredData } from '@/hooks/useStoredData';
 import { useToday } from '@/hooks/useToday';
 import { listPregnancyViews } from '@/lib/pregnancy/pregnancyView';

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { describeError } from '@/lib/errors';
 import { recoverPendingPhotos } from '@/lib/import/recoverPendingPhotos';
 import { formatCount } from '@/lib/text';
-
-import { useAppContext } from './useAppContext';
-import { useSnackbar } from './useFeedback';
 
 const ERROR_MESSAGE = 'The photos you chose couldn’t be opened. Please choose them again.';
 

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
 import { requestPrice } from '@/lib/billing/purchase';
 import type { PriceResult } from '@/services/billing';
-
-import { useAppContext } from './useAppContext';
 
 export type PriceState = PriceResult | { status: 'loading' };
 

@@ -1,9 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
 import { trackEvent } from '@/lib/analytics/trackEvent';
-
-import { useAppContext } from './useAppContext';
 
 /** Tracks one `screen_view` for each route change. The route itself is never sent. */
 export function useScreenTracking(): void {

@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
 import type { BookOptions } from '@/lib/book/bookOptions';
 import { createBook, type BookFile, type BookProgress } from '@/lib/book/createBook';
 import { describeError } from '@/lib/errors';
-
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
 
 const FAILURE_MESSAGE = 'The book couldn’t be made. Your journal is safe. Please try again.';
 

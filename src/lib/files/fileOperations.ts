@@ -1,6 +1,6 @@
 import type { FileStore } from '@/services/fileStore';
 
-import type { ByteSource } from './imageIntegrity';
+import type { ByteSource } from '../photos/imageIntegrity';
 
 // File reads and writes block JavaScript on a phone.
 const COPY_CHUNK_SIZE = 1024 * 1024;

@@ -1,10 +1,11 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
-import { EntranceView } from '@/components/ui/EntranceView';
-import { IllustrationBadge, type IllustrationSource } from '@/components/ui/Illustration';
-import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { EntranceView } from './EntranceView';
+import { IllustrationBadge, type IllustrationSource } from './Illustration';
+import { Column } from './Layout';
 
 interface PageIntroductionProps {
   illustration: IllustrationSource;

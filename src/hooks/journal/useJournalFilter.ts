@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAppContext } from './useAppContext';
-import { useStoredData } from './useStoredData';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useStoredData } from '@/hooks/useStoredData';
 
 export function useJournalFilter() {
   return useStore(useAppContext().stores.journalFilter);

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useStoredData } from '@/hooks/useStoredData';
 import { buyPro, isOwnedResult, restorePro, type StoreResult } from '@/lib/billing/purchase';
 import type { SizeThemeId } from '@/types/settings';
-
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
-import { useStoredData } from './useStoredData';
 
 const OPERATIONS = { buy: buyPro, restore: restorePro };
 type OperationName = keyof typeof OPERATIONS;

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
+import { useStoredData } from '@/hooks/useStoredData';
 import { getEffectiveThemeId } from '@/lib/content/sizeComparison';
 import type { ContentContext } from '@/lib/keepsake/content';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
-
-import { useStoredData } from '../useStoredData';
 
 export function useContentContext(view: PregnancyView): ContentContext {
   const themeId = useStoredData(getEffectiveThemeId);

@@ -1,13 +1,9 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
-import { isLockEnabled, type AppLockState } from '@/lib/lock/appLock';
+import { useAppContext } from '@/hooks/useAppContext';
+import { isLockEnabled } from '@/lib/lock/appLock';
 
-import { useAppContext } from './useAppContext';
-
-export function useAppLockState<Value>(selector: (state: AppLockState) => Value): Value {
-  return useStore(useAppContext().appLock.store, selector);
-}
+import { useAppLockState } from './useAppLockState';
 
 export function useAppSwitcherProtection(): void {
   const { authentication } = useAppContext().services;

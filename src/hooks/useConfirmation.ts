@@ -2,10 +2,6 @@ import { useStore } from 'zustand';
 
 import { useAppContext } from './useAppContext';
 
-export function useSnackbar() {
-  return useStore(useAppContext().stores.snackbar, (state) => state.showSnackbar);
-}
-
 /** Do not request a confirmation while a `BottomSheet` is open: iOS presents one modal at a time. */
 export function useConfirmation() {
   return useStore(useAppContext().stores.confirmation, (state) => state.requestConfirmation);

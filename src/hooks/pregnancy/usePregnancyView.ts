@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
+import { useStoredData } from '@/hooks/useStoredData';
+import { useToday } from '@/hooks/useToday';
 import { findPregnancyView, isAppQuiet, type PregnancyView } from '@/lib/pregnancy/pregnancyView';
-
-import { useStoredData } from './useStoredData';
-import { useToday } from './useToday';
 
 export function usePregnancyView(pregnancyId: string | null | undefined): PregnancyView | null {
   const list = useStoredData((data) => data.pregnancyList);

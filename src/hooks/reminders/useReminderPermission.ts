@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
+import { useStoredData } from '@/hooks/useStoredData';
 import { updateSettings } from '@/lib/settings/updateSettings';
 import type { ReminderPermission } from '@/services/reminders';
-
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
-import { useAppStateListener } from './useAppStateListener';
-import { useStoredData } from './useStoredData';
 
 /** Why reminders that are turned on cannot arrive. */
 export type MissingPermission = Exclude<ReminderPermission, 'granted'>;

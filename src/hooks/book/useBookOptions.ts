@@ -1,14 +1,13 @@
 import { useMemo, useState } from 'react';
 
+import { useEntries } from '@/hooks/journal/useEntries';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useStoredData } from '@/hooks/useStoredData';
 import type { BookOptions } from '@/lib/book/bookOptions';
 import { getDefaultPaper } from '@/lib/book/paper';
 import { listVolumes, type Volume } from '@/lib/book/volumes';
 import { getEffectiveThemeId } from '@/lib/content/sizeComparison';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
-
-import { useAppContext } from './useAppContext';
-import { useEntries } from './useEntries';
-import { useStoredData } from './useStoredData';
 
 /** `options` is `null` while the journal has no entries. */
 export function useBookOptions(view: PregnancyView) {

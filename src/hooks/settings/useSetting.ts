@@ -1,9 +1,8 @@
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useStoredData } from '@/hooks/useStoredData';
 import { updateSettings } from '@/lib/settings/updateSettings';
 import type { Settings } from '@/types/settings';
-
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
-import { useStoredData } from './useStoredData';
 
 /** Returns a stored setting and the function that saves a new value for it. */
 export function useSetting<Name extends keyof Settings>(name: Name) {

@@ -2,6 +2,12 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
+import { useEntries } from '@/hooks/journal/useEntries';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useExitGuard } from '@/hooks/useExitGuard';
+import { useToday } from '@/hooks/useToday';
 import { countEntriesChangingWeek, formatEntryCount } from '@/lib/journal/journalCounts';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import { createPregnancy, updatePregnancy } from '@/lib/pregnancy/savePregnancy';
@@ -11,13 +17,7 @@ import {
   type PregnancyDetails,
 } from '@/lib/pregnancy/setupForm';
 
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
-import { useEntries } from './useEntries';
-import { useExitGuard } from './useExitGuard';
-import { useConfirmation } from './useFeedback';
 import { useArchiveConfirmation } from './usePregnancyActions';
-import { useToday } from './useToday';
 
 /** Edits `editedView`'s pregnancy, or creates one when it is `null`. */
 export function useSetupForm(editedView: PregnancyView | null) {

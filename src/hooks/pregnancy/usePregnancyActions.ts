@@ -1,14 +1,15 @@
+import { useEntries } from '@/hooks/journal/useEntries';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { formatJournalCounts } from '@/lib/journal/journalCounts';
 import { deletePregnancy } from '@/lib/pregnancy/deletePregnancy';
 import { getPregnancyTitle } from '@/lib/pregnancy/pregnancyTitles';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import { setActivePregnancy } from '@/lib/pregnancy/savePregnancy';
 
-import { useAction } from './useAction';
-import { useAppContext } from './useAppContext';
-import { useEntries } from './useEntries';
-import { useConfirmation, useSnackbar } from './useFeedback';
-import { useActivePregnancyView } from './usePregnancy';
+import { useActivePregnancyView } from './usePregnancyView';
 
 /** Asks before the active pregnancy is archived. Resolves to `true` at once when there is none. */
 export function useArchiveConfirmation(): (confirmLabel: string) => Promise<boolean> {

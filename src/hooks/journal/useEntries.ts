@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
+import { useStoredData } from '@/hooks/useStoredData';
 import type { Entry } from '@/types/journal';
-
-import { useStoredData } from './useStoredData';
 
 /** Ordered by date and then by creation time. */
 export function useEntries(pregnancyId: string | undefined): Entry[] {

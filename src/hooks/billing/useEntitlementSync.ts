@@ -1,9 +1,8 @@
 import { useCallback, useEffect } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { refreshEntitlement } from '@/lib/billing/entitlement';
-
-import { useAppContext } from './useAppContext';
-import { useAppStateListener } from './useAppStateListener';
 
 /** Rechecks Pro at launch, on foreground and on each purchase update. No screen waits for it. */
 export function useEntitlementSync(): void {

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
+import { useDeviceSync } from '@/hooks/useDeviceSync';
+import { useStoredData } from '@/hooks/useStoredData';
 import { createReminderSync } from '@/lib/reminders/reminderSync';
-
-import { useAppContext } from './useAppContext';
-import { useDeviceSync } from './useDeviceSync';
-import { useStoredData } from './useStoredData';
 
 /** `dismissTo` lets a form with unsaved changes ask first, but it cannot switch between tabs. */
 function openThisWeek(): void {
