@@ -1,9 +1,10 @@
 import throttle from 'lodash/throttle';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { describeStorageError } from '@/lib/recovery/recoveryMessages';
 import { TaskAbortedError, type TaskOptions, type TaskProgress } from '@/lib/taskProgress';
 
+import { useAbortableTask } from './useAbortableTask';
 import { useAction } from './useAction';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -15,13 +16,10 @@ export function useProgressAction<Result>(
 ) {
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const [outcome, setOutcome] = useState<{ result?: Result; errorMessage?: string }>({});
-  const controllerRef = useRef<AbortController | null>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createTaskSignal, abortTask } = useAbortableTask();
 
   const action = useAction(async () => {
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    const signal = createTaskSignal();
     const onProgress = throttle(setProgress, PROGRESS_INTERVAL_MS);
     setOutcome({});
     try {
@@ -35,5 +33,5 @@ export function useProgressAction<Result>(
     }
   });
 
-  return { ...action, ...outcome, progress, cancel: () => controllerRef.current?.abort() };
+  return { ...action, ...outcome, progress, cancel: abortTask };
 }

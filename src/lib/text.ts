@@ -9,8 +9,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+/** "3.3 in · 1.5 oz". Omits each empty or `false` item of `details`. */
+export function joinDetails(details: (string | false)[]): string {
+  return details.filter(Boolean).join(' · ');
 }
 
 /** Fields validate their length instead of setting `maxLength`, which would cut pasted text. */

@@ -1,6 +1,6 @@
 import type { Settings, Units } from '@/types/settings';
 
-export interface LocalePreferences {
+interface LocalePreferences {
   units: Units;
   /** 0 is Sunday. */
   firstDayOfWeek: number;

@@ -1,4 +1,4 @@
-export type SharedFileType = 'jpeg' | 'png' | 'pdf' | 'zip' | 'text';
+export type SharedFileType = 'jpeg' | 'pdf' | 'zip' | 'text';
 
 export interface Sharing {
   /** Resolves when the share sheet closes, whether or not the user shared the file. */

@@ -16,6 +16,11 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;

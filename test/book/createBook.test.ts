@@ -75,7 +75,7 @@ describe('createBook', () => {
 
   it('reports progress at the start and after each photo', async () => {
     const counts = [];
-    await runJob(({ processedPhotoCount }) => counts.push(processedPhotoCount));
+    await runJob(({ completedCount }) => counts.push(completedCount));
     expect(counts).toEqual([0, 1, 2]);
   });
 

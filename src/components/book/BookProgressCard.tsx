@@ -3,26 +3,26 @@ import { IllustratedText } from '@/components/ui/IllustratedText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { BookProgress } from '@/lib/book/createBook';
+import type { TaskProgress } from '@/lib/taskProgress';
 
 const TITLE = 'Making your book';
 
 interface BookProgressCardProps {
-  progress: BookProgress;
+  progress: TaskProgress;
   onCancel(): void;
 }
 
 /** Cancel is here and not in the footer, where a double tap on the start button would press it. */
 export function BookProgressCard({
-  progress: { processedPhotoCount, photoCount },
+  progress: { completedCount, totalCount },
   onCancel,
 }: BookProgressCardProps) {
   useAnnouncement(TITLE);
   // Each photo is one step, and printing is the last. The current step counts as half done.
-  const progress = (processedPhotoCount + 0.5) / (photoCount + 1);
+  const progress = (completedCount + 0.5) / (totalCount + 1);
   const stepText =
-    processedPhotoCount < photoCount
-      ? `Adding photo ${processedPhotoCount + 1} of ${photoCount}.`
+    completedCount < totalCount
+      ? `Adding photo ${completedCount + 1} of ${totalCount}.`
       : 'Putting the pages together.';
 
   return (

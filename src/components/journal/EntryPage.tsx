@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,7 +47,7 @@ interface EntryPhotoProps {
 }
 
 function EntryPhoto({ entry, photo, index, isFullWidth }: EntryPhotoProps) {
-  const aspectRatio = isFullWidth ? Math.min(2, Math.max(0.75, photo.width / photo.height)) : 0.85;
+  const aspectRatio = isFullWidth ? clamp(photo.width / photo.height, 0.75, 2) : 0.85;
   return (
     <SurfaceCard
       aria-label={`Open photo ${index + 1} of ${entry.photos.length}`}

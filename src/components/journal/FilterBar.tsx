@@ -5,8 +5,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { Row } from '@/components/ui/Layout';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
-import { getTrimester, TRIMESTERS } from '@/lib/pregnancy/gestation';
-import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
+import { listTimelineTrimesters, type PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { JournalFilter } from '@/types/journal';
 
 import { WeekGrid } from './WeekGrid';
@@ -21,9 +20,7 @@ interface FilterBarProps {
 
 export function FilterBar({ view, filter, onChange, children }: FilterBarProps) {
   const [isWeekSheetOpen, setIsWeekSheetOpen] = useState(false);
-  const trimesters = TRIMESTERS.filter(
-    (trimester) => trimester <= getTrimester(view.lastTimelineWeek),
-  );
+  const trimesters = listTimelineTrimesters(view);
   const selectedWeek = filter.type === 'week' ? filter.week : null;
 
   function selectWeek(week: number) {

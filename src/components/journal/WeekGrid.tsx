@@ -8,8 +8,8 @@ import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
 import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStylesHook } from '@/hooks/useTheme';
-import { getTrimester, listWeeks, TRIMESTER_DETAILS, TRIMESTERS } from '@/lib/pregnancy/gestation';
-import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
+import { listWeeks, TRIMESTER_DETAILS } from '@/lib/pregnancy/gestation';
+import { listTimelineTrimesters, type PregnancyView } from '@/lib/pregnancy/pregnancyView';
 
 interface WeekGridProps {
   view: PregnancyView;
@@ -53,7 +53,7 @@ function WeekCell({ view, selectedWeek, onSelect, week }: WeekGridProps & { week
 /** The weeks of the timeline, by trimester. */
 export function WeekGrid(props: WeekGridProps) {
   const { lastTimelineWeek } = props.view;
-  return TRIMESTERS.slice(0, getTrimester(lastTimelineWeek)).map((trimester) => {
+  return listTimelineTrimesters(props.view).map((trimester) => {
     const { name, firstWeek, lastWeek } = TRIMESTER_DETAILS[trimester];
     return (
       <Column key={trimester} gap="xs">

@@ -4,6 +4,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { openBackup, type Backup } from '@/lib/backup/openBackup';
 import { describeError } from '@/lib/errors';
+import { deleteCacheFiles } from '@/lib/files/fileOperations';
 
 /** Picks and validates a backup. The picker's copy is deleted once it is no longer needed. */
 export function useBackupPicker() {
@@ -13,8 +14,7 @@ export function useBackupPicker() {
 
   useEffect(() => {
     if (pickedUri === null) return;
-    // The system eventually removes a cache file that cannot be deleted now.
-    return () => void fileStore.deleteFile(pickedUri).catch(() => {});
+    return () => void deleteCacheFiles(fileStore, [pickedUri]);
   }, [fileStore, pickedUri]);
 
   const pickAction = useAction(

@@ -1,16 +1,18 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useAbortableTask } from '@/hooks/useAbortableTask';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { BookOptions } from '@/lib/book/bookOptions';
-import { createBook, type BookFile, type BookProgress } from '@/lib/book/createBook';
+import { createBook, type BookFile } from '@/lib/book/createBook';
 import { describeError } from '@/lib/errors';
+import type { TaskProgress } from '@/lib/taskProgress';
 
 const FAILURE_MESSAGE = 'The book couldn’t be made. Your journal is safe. Please try again.';
 
-export type BookJobState =
+type BookJobState =
   | { status: 'idle' }
-  | { status: 'running'; progress: BookProgress }
+  | { status: 'running'; progress: TaskProgress }
   | { status: 'failed'; message: string }
   | { status: 'done'; file: BookFile };
 
@@ -18,31 +20,26 @@ export type BookJobState =
 export function useBookJob() {
   const { services } = useAppContext();
   const [state, setState] = useState<BookJobState>({ status: 'idle' });
-  const controllerRef = useRef<AbortController | null>(null);
+  const { createTaskSignal, abortTask } = useAbortableTask();
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const creation = useAction(
-    async (options: BookOptions) => {
-      controllerRef.current = new AbortController();
-      const file = await createBook(services, options, {
-        signal: controllerRef.current.signal,
-        onProgress: (progress) => setState({ status: 'running', progress }),
-      });
+  const createAction = useAction(async (options: BookOptions) => {
+    const signal = createTaskSignal();
+    const onProgress = (progress: TaskProgress) => setState({ status: 'running', progress });
+    try {
+      const file = await createBook(services, options, { signal, onProgress });
       if (file) setState({ status: 'done', file });
-    },
-    (error) => {
-      if (controllerRef.current?.signal.aborted) return;
+    } catch (error) {
+      if (signal.aborted) return;
       setState({ status: 'failed', message: describeError(error, FAILURE_MESSAGE) });
-    },
-  );
+    }
+  });
 
   /** Cancels a running job, or discards the result of a finished one. */
   function resetJob() {
-    controllerRef.current?.abort();
+    abortTask();
     setState({ status: 'idle' });
   }
 
   // `isBusy` stays true after a cancellation, until the current step has finished.
-  return { state, isBusy: creation.isRunning, startJob: creation.run, resetJob };
+  return { state, isBusy: createAction.isRunning, startJob: createAction.run, resetJob };
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useStoredData } from '@/hooks/useStoredData';
+import type { ContentContext } from '@/lib/content/contentContext';
 import { getEffectiveThemeId } from '@/lib/content/sizeComparison';
-import type { ContentContext } from '@/lib/keepsake/content';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 
 export function useContentContext(view: PregnancyView): ContentContext {

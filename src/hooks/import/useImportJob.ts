@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { PICKER_ERROR_MESSAGE } from '@/constants/messages';
+import { useAbortableTask } from '@/hooks/useAbortableTask';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { describeError } from '@/lib/errors';
@@ -18,13 +19,12 @@ export function useImportJob(pregnancyId: string) {
   const [job, setJob] = useState<ImportJob | null>(null);
   const [status, setStatus] = useState<'idle' | 'importing' | 'stopping'>('idle');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const abortControllerRef = useRef<AbortController | null>(null);
+  const { createTaskSignal, abortTask } = useAbortableTask();
   const pendingPhotos = useStore(context.stores.pendingImport, (state) => state.pickedPhotos);
 
   function startOperation(): AbortSignal {
     setErrorMessage(null);
-    abortControllerRef.current = new AbortController();
-    return abortControllerRef.current.signal;
+    return createTaskSignal();
   }
 
   const importAction = useAction(
@@ -61,7 +61,7 @@ export function useImportJob(pregnancyId: string) {
   }, [pendingPhotos]);
 
   const discardJob = useEffectEvent(() => {
-    abortControllerRef.current?.abort();
+    abortTask();
     if (job) void deletePickedFiles(context, job.remainingPhotos);
   });
   useEffect(() => () => discardJob(), []);
@@ -74,7 +74,7 @@ export function useImportJob(pregnancyId: string) {
     pickPhotos: pickAction.run,
     resumeImport: importAction.run,
     stopImport() {
-      abortControllerRef.current?.abort();
+      abortTask();
       setStatus((current) => (current === 'importing' ? 'stopping' : current));
     },
     updateResult: (result: ImportResult) =>

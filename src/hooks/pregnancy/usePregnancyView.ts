@@ -14,6 +14,12 @@ export function useActivePregnancyView(): PregnancyView | null {
   return usePregnancyView(useStoredData((data) => data.pregnancyList.activePregnancyId));
 }
 
+/** The pregnancy of a route's optional `pregnancyId` parameter, by default the active one. */
+export function useRoutePregnancyView(pregnancyId: string | undefined): PregnancyView | null {
+  const activePregnancyId = useStoredData((data) => data.pregnancyList.activePregnancyId);
+  return usePregnancyView(pregnancyId ?? activePregnancyId);
+}
+
 export function useIsAppQuiet(): boolean {
   const today = useToday();
   return useStoredData((data) => isAppQuiet(data.pregnancyList, today));

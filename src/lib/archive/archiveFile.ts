@@ -1,6 +1,7 @@
 import type { FileStore } from '@/services/fileStore';
 
 import { CHUNK_SIZE, yieldToEventLoop } from '../files/chunks';
+import { openByteSource } from '../files/fileOperations';
 import { ArchiveError } from './archiveError';
 
 export interface ArchiveFile {
@@ -11,8 +12,7 @@ export interface ArchiveFile {
 
 /** Reads a chunk ahead, so consecutive small entries share one read of the file. */
 export async function openArchiveFile(fileStore: FileStore, uri: string): Promise<ArchiveFile> {
-  const size = await fileStore.getFileSize(uri);
-  if (size === null) throw new Error(`No file exists at uri ${uri}`);
+  const { size, readBytes } = await openByteSource(fileStore, uri);
   let chunk: Uint8Array = new Uint8Array();
   let chunkOffset = 0;
 
@@ -28,7 +28,7 @@ export async function openArchiveFile(fileStore: FileStore, uri: string): Promis
       }
       if (offset < chunkOffset || endOffset > chunkOffset + chunk.length) {
         await yieldToEventLoop();
-        chunk = await fileStore.readBytes(uri, offset, Math.max(length, CHUNK_SIZE));
+        chunk = await readBytes(offset, Math.max(length, CHUNK_SIZE));
         chunkOffset = offset;
       }
       return chunk.subarray(offset - chunkOffset, endOffset - chunkOffset);

@@ -1,3 +1,6 @@
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
+
 import type { FileStore } from '@/services/fileStore';
 
 import { ArchiveError, assertWithinLimit, type ArchiveErrorCode } from '../archive/archiveError';
@@ -41,9 +44,8 @@ export interface Backup {
 
 /** Zipping the backup again on a computer can put it inside a directory. */
 function findManifestEntry(entries: ArchiveEntry[]): ArchiveEntry {
-  const [entry] = entries
-    .filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`))
-    .sort((first, second) => first.path.length - second.path.length);
+  const candidates = entries.filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
+  const entry = minBy(candidates, ({ path }) => path.length);
   if (!entry) throw new UserFacingError(ERROR_MESSAGES.notBackup);
   return entry;
 }
@@ -76,7 +78,7 @@ async function readBackup(file: ArchiveFile): Promise<Backup> {
   const manifestEntry = findManifestEntry(entries);
   assertWithinLimit('Manifest size', manifestEntry.size, MAX_MANIFEST_SIZE);
   for (const { path, size } of entries) assertWithinLimit(`Size of ${path}`, size, MAX_FILE_SIZE);
-  const totalSize = entries.reduce((sum, { size }) => sum + size, 0);
+  const totalSize = sumBy(entries, ({ size }) => size);
   assertWithinLimit('totalSize', totalSize, MAX_TOTAL_SIZE);
 
   const rootPath = manifestEntry.path.slice(0, -MANIFEST_PATH.length);

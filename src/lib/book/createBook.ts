@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/types/common';
 
 import { getJournalTitle } from '../pregnancy/pregnancyTitles';
 import { getExportUri } from '../storage/paths';
+import type { TaskOptions } from '../taskProgress';
 import { getBookFileName } from './bookFileName';
 import type { BookOptions } from './bookOptions';
 import { buildPages } from './buildPages';
@@ -14,12 +15,6 @@ import { PAPER_SIZES } from './paper';
 import { calculatePhotoByteLimit } from './photoByteLimit';
 import type { Volume } from './volumes';
 
-/** The pages are being printed once both counts are equal. */
-export interface BookProgress {
-  processedPhotoCount: number;
-  photoCount: number;
-}
-
 export interface BookFile {
   uri: string;
   pageCount: number;
@@ -27,27 +22,22 @@ export interface BookFile {
   missingPhotoDates: CalendarDate[];
 }
 
-interface JobControls {
-  signal: AbortSignal;
-  onProgress(progress: BookProgress): void;
-}
-
 /** Decodes one photo at a time, which bounds the memory. */
 async function inlinePhotos(
   services: Services,
   { entries }: Volume,
-  { signal, onProgress }: JobControls,
+  { signal, onProgress }: Required<TaskOptions>,
 ): Promise<PhotoSources> {
   const photos = entries.flatMap((entry) => entry.photos);
   const maxByteCount = calculatePhotoByteLimit(entries);
   const photoSources: PhotoSources = new Map();
 
-  onProgress({ processedPhotoCount: 0, photoCount: photos.length });
+  onProgress({ completedCount: 0, totalCount: photos.length });
   for (const [index, photo] of photos.entries()) {
     const source = await inlinePhoto(services, photo, maxByteCount);
     if (signal.aborted) break;
     if (source) photoSources.set(photo.id, source);
-    onProgress({ processedPhotoCount: index + 1, photoCount: photos.length });
+    onProgress({ completedCount: index + 1, totalCount: photos.length });
   }
   return photoSources;
 }
@@ -66,28 +56,31 @@ function listMissingPhotoDates({ entries }: Volume, photoSources: PhotoSources):
   );
 }
 
-/** Writes the PDF to the export directory. Resolves to `null`, leaving no file, when aborted. */
+/**
+ * Writes the PDF to the export directory. Progress counts photos, and printing follows the last.
+ * Resolves to `null`, leaving no file, when aborted.
+ */
 export async function createBook(
   services: Services,
   options: BookOptions,
-  controls: JobControls,
+  taskOptions: Required<TaskOptions>,
 ): Promise<BookFile | null> {
   const { fileStore, printer } = services;
   const { view, volume, paper } = options;
 
-  const photoSources = await inlinePhotos(services, volume, controls);
-  if (controls.signal.aborted) return null;
+  const photoSources = await inlinePhotos(services, volume, taskOptions);
+  if (taskOptions.signal.aborted) return null;
 
   const pages = buildPages({ ...options, volume: removeMissingPhotos(volume, photoSources) });
   const assetStyles = await inlineAssets(services, pages);
-  if (controls.signal.aborted) return null;
+  if (taskOptions.signal.aborted) return null;
 
   const title = getJournalTitle(view);
   const html = renderDocument({ title, paper, pages, assetStyles, photoSources });
   // The printer cannot be interrupted, so an abort takes effect when it has finished.
   const printedUri = await printer.printToFile(html, PAPER_SIZES[paper]);
   try {
-    if (controls.signal.aborted) return null;
+    if (taskOptions.signal.aborted) return null;
     const uri = getExportUri(fileStore, getBookFileName(options));
     await fileStore.moveFile(printedUri, uri);
     const missingPhotoDates = listMissingPhotoDates(volume, photoSources);

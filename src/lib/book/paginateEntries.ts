@@ -34,7 +34,7 @@ export interface TextBlock {
   isContinuation: boolean;
 }
 
-export interface PhotoBlock {
+interface PhotoBlock {
   type: 'photos';
   /** The minimum. The photos grow into the free space of their page. */
   height: number;

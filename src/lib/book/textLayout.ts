@@ -1,10 +1,10 @@
-import memoize from 'lodash/memoize';
-import sumBy from 'lodash/sumBy';
 import toArray from 'lodash/toArray';
+
+import { createWidthEstimator, type CharacterWidths } from '../textWidth';
 
 // Android prints with JavaScript disabled, so text cannot be measured in the document. These
 // widths, in em, are upper bounds for the bundled fonts and high averages for other scripts.
-const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
+const CHARACTER_WIDTHS: CharacterWidths = [
   [/[ ijl.,:;!'’]/, 0.25],
   [/[ft]/, 0.35],
   [/[rsI“”]/, 0.46],
@@ -18,22 +18,13 @@ const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
   // Chinese, Japanese and Korean.
   [/[\u2e80-\ud7af]/, 1.05],
 ];
-const FALLBACK_CHARACTER_WIDTH = 1.3;
 
 const TOKEN_PATTERN = /\n|[^\S\n]+|\S+/g;
 const COMPLETE_SENTENCES_PATTERN = /^[\s\S]*(?:[.!?…؟।]\s|[。！？\n])/;
-/** How many lines a page may give up in order to end with a complete sentence. */
+/** The maximum number of lines that move to the next page, so a page ends with a sentence. */
 const MAX_DEFERRED_LINE_COUNT = 3;
 
-const getCharacterWidth = memoize((character: string): number => {
-  const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
-  return match?.[1] ?? FALLBACK_CHARACTER_WIDTH;
-});
-
-/** In em. */
-export function estimateTextWidth(text: string): number {
-  return sumBy([...text], getCharacterWidth);
-}
+export const estimateTextWidth = createWidthEstimator(CHARACTER_WIDTHS);
 
 /** Estimates the lines of `text` for a `lineWidth` in em. Joined, they equal `text`. */
 export function estimateLines(text: string, lineWidth: number): string[] {

@@ -4,6 +4,7 @@ import type { Birth } from '@/types/pregnancy';
 import { formatLength, formatWeight } from '../content/measurements';
 import { formatDate, formatDateRange } from '../dates/formatDate';
 import { getJournalTitle } from '../pregnancy/pregnancyTitles';
+import { joinDetails } from '../text';
 import type { BookOptions } from './bookOptions';
 import {
   buildBunting,
@@ -84,8 +85,8 @@ export function buildPlainDivider(
 
 function buildBirthPage({ view, units }: BookOptions, birth: Birth): TitlePage {
   const measurements = [
-    birth.weightG && formatWeight(birth.weightG, units),
-    birth.lengthCm && formatLength(birth.lengthCm, units),
+    birth.weightG !== null && formatWeight(birth.weightG, units),
+    birth.lengthCm !== null && formatLength(birth.lengthCm, units),
   ];
   return {
     type: 'title',
@@ -93,7 +94,7 @@ function buildBirthPage({ view, units }: BookOptions, birth: Birth): TitlePage {
     caption: 'Welcome,',
     title: view.babyName || 'little one',
     subtitle: `Born ${formatDate(birth.date, 'weekdayWithYear')}`,
-    details: measurements.filter(Boolean).join(' · '),
+    details: joinDetails(measurements),
     decorations: [
       ...buildBunting(),
       ...buildStarWreath(['baby-booties', 'crescent-moon', 'blossom', 'bassinet', 'gift', 'cloud']),

@@ -3,6 +3,7 @@ import { getComparisonSubject, getSizeComparison } from '../content/sizeComparis
 import { getLengthLabel, getWeekContent } from '../content/weekContent';
 import { formatDateRange } from '../dates/formatDate';
 import { getWeekDateRange } from '../pregnancy/gestation';
+import { joinDetails } from '../text';
 import type { BookOptions } from './bookOptions';
 import { getWeekDrawing, type Drawing } from './drawings';
 
@@ -28,15 +29,15 @@ export function buildWeekSize({ view, themeId, units }: BookOptions, week: numbe
   const { objectName, comparesEggCell } = comparison;
   const { lengthCm, weightG } = getWeekContent(week);
   const measurements = [
-    lengthCm && `${formatLength(lengthCm, units)} ${getLengthLabel(week)}`,
-    weightG && formatWeight(weightG, units),
+    lengthCm !== null && `${formatLength(lengthCm, units)} ${getLengthLabel(week)}`,
+    weightG !== null && formatWeight(weightG, units),
   ];
   return {
     week,
     drawing: getWeekDrawing(themeId, week),
     caption: comparesEggCell ? `the egg cell: ${objectName}` : objectName,
     sentence: `${getComparisonSubject(comparison, view.babyName)} is about the size of ${objectName}`,
-    measurements: measurements.filter(Boolean).join(' · '),
+    measurements: joinDetails(measurements),
   };
 }
 

@@ -1,9 +1,11 @@
 import type { FileStore } from '@/services/fileStore';
 
-import type { ByteSource } from '../photos/imageIntegrity';
+import { CHUNK_SIZE } from './chunks';
 
-// File reads and writes block JavaScript on a phone.
-const COPY_CHUNK_SIZE = 1024 * 1024;
+export interface ByteSource {
+  size: number;
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
 
 export async function openByteSource(fileStore: FileStore, uri: string): Promise<ByteSource> {
   const size = await fileStore.getFileSize(uri);
@@ -18,8 +20,8 @@ export async function copyFile(
   destinationUri: string,
 ): Promise<void> {
   const source = await openByteSource(fileStore, sourceUri);
-  for (let offset = 0; offset < source.size; offset += COPY_CHUNK_SIZE) {
-    await fileStore.appendBytes(destinationUri, await source.readBytes(offset, COPY_CHUNK_SIZE));
+  for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {
+    await fileStore.appendBytes(destinationUri, await source.readBytes(offset, CHUNK_SIZE));
   }
 }
 

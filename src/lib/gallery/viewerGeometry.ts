@@ -1,11 +1,6 @@
-import type { Size } from '@/types/common';
+import type { Point, Size } from '@/types/common';
 
 // Gesture callbacks run on the UI thread, so the functions that they call are worklets.
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** A scale about the center of the viewport, followed by a translation. */
 export interface Zoom extends Point {

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/types/common';
 import type { Entry, Photo } from '@/types/journal';
 
 /** The photo is in the journal, in an entry on `date`. */
-export interface StoredOutcome {
+interface StoredOutcome {
   /** An `undated` photo had no capture date. It is `redated` once the user has set one. */
   status: 'imported' | 'undated' | 'redated' | 'duplicate';
   photo: Photo;

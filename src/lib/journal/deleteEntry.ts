@@ -4,7 +4,7 @@ import type { AppContext } from '../appContext';
 import { deletePhotoFiles } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import type { RecordWriter } from '../storage/recordWriter';
-import { listReferencedPhotos, type StoredData } from '../storage/storedData';
+import { findEntry, listReferencedPhotos, type StoredData } from '../storage/storedData';
 
 /** Deletes the records before their files, so no record points to a missing file. */
 export async function deleteJournalRecords(
@@ -22,7 +22,7 @@ export async function deleteJournalRecords(
 
 export function deleteEntry({ database, services }: AppContext, entryId: string): Promise<void> {
   return database.write(async (writer, data) => {
-    const entry = data.entries.find(({ id }) => id === entryId);
+    const entry = findEntry(data, entryId);
     if (!entry) return;
     getWritablePregnancy(data.pregnancyList, entry.pregnancyId);
     await deleteJournalRecords(writer, services.fileStore, {

@@ -38,7 +38,7 @@ export function getDraftPhotos(
   return [...savedPhotos, ...newPhotos].filter(({ id }) => !draft.removedPhotoIds.includes(id));
 }
 
-export function isDraftEmpty(draft: Draft, entry: Entry | undefined): boolean {
+function isDraftEmpty(draft: Draft, entry: Entry | undefined): boolean {
   return !draft.title.trim() && !draft.body.trim() && getDraftPhotos(draft, entry).length === 0;
 }
 

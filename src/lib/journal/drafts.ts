@@ -4,10 +4,11 @@ import type { Draft, Photo, PhotoSource } from '@/types/journal';
 
 import type { AppContext } from '../appContext';
 import { UserFacingError } from '../errors';
+import { deleteCacheFiles } from '../files/fileOperations';
 import { deletePhotoFiles, storePhotoFiles } from '../photos/photoFiles';
 import { preparePhoto } from '../photos/preparePhoto';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
-import { combinePhotos } from '../storage/storedData';
+import { combinePhotos, findEntry } from '../storage/storedData';
 import { getDraftPhotos } from './draftRules';
 
 /**
@@ -40,7 +41,7 @@ export async function addPhotoToDraft(
   source: PhotoSource,
 ): Promise<Photo> {
   try {
-    const entry = database.getData().entries.find(({ id }) => id === draft.entryId);
+    const entry = findEntry(database.getData(), draft.entryId);
     // The fallback picker of older Android versions ignores `selectionLimit`.
     if (getDraftPhotos(draft, entry).length >= MAX_EDITOR_PHOTO_COUNT) {
       throw new UserFacingError(`An entry holds up to ${MAX_EDITOR_PHOTO_COUNT} photos.`);
@@ -55,8 +56,7 @@ export async function addPhotoToDraft(
     });
     return prepared.photo;
   } finally {
-    // The system eventually removes a cache file that cannot be deleted now.
-    await services.fileStore.deleteFile(picked.uri).catch(() => {});
+    await deleteCacheFiles(services.fileStore, [picked.uri]);
   }
 }
 

@@ -3,13 +3,9 @@ import type { Draft } from '@/types/journal';
 
 import type { AppContext } from '../appContext';
 import { clampDate, getToday } from '../dates/calendarDate';
-import { findPregnancyView } from '../pregnancy/pregnancyView';
-import type { StoredData } from '../storage/storedData';
+import { findActivePregnancyView } from '../pregnancy/pregnancyView';
+import { findEntry, type StoredData } from '../storage/storedData';
 import { createDraft, hasDraftChanges } from './draftRules';
-
-function findEntry(data: StoredData, entryId: string) {
-  return data.entries.find(({ id }) => id === entryId);
-}
 
 export function listUnsavedDrafts(data: StoredData, pregnancyId: string): Draft[] {
   return data.drafts.filter(
@@ -36,11 +32,7 @@ export function getDraftForNewEntry(
   requestedDate?: string,
 ): Draft | null {
   const data = database.getData();
-  const view = findPregnancyView(
-    data.pregnancyList,
-    data.pregnancyList.activePregnancyId,
-    getToday(),
-  );
+  const view = findActivePregnancyView(data.pregnancyList, getToday());
   if (!view) return null;
 
   const unsavedDraft = listUnsavedDrafts(data, view.id).find(

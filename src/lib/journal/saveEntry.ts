@@ -5,6 +5,7 @@ import type { AppContext } from '../appContext';
 import { createTimestamp } from '../dates/timestamp';
 import { deletePhotoFiles } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
+import { findEntry } from '../storage/storedData';
 import { createDraftInputSchema, getDraftPhotos } from './draftRules';
 import { discardDraft, includeStoredPhotos } from './drafts';
 
@@ -26,7 +27,7 @@ function applyDraft(draft: Draft, previousEntry: Entry | undefined): Entry {
 export async function saveEntry(context: AppContext, draft: Draft): Promise<Entry> {
   const savedEntry = await context.database.write(async (writer, data) => {
     const view = getWritablePregnancy(data.pregnancyList, draft.pregnancyId);
-    const previousEntry = data.entries.find(({ id }) => id === draft.entryId);
+    const previousEntry = findEntry(data, draft.entryId);
     const entry = applyDraft(
       createDraftInputSchema(view, previousEntry).parse(includeStoredPhotos(draft, data.drafts)),
       previousEntry,

@@ -1,10 +1,11 @@
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 
+import type { ContentContext } from '../content/contentContext';
 import { getSizeComparison } from '../content/sizeComparison';
 import { countDaysBetween } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
-import { formatCount } from '../text';
-import { joinDetails, type ContentContext, type Figure, type KeepsakeContent } from './content';
+import { formatCount, joinDetails } from '../text';
+import type { Figure, KeepsakeContent } from './content';
 import type { PhotoOption, PhotoPair } from './photoOptions';
 
 function buildPhotoFigure({ view, themeId }: ContentContext, { date, week }: PhotoOption): Figure {

@@ -3,12 +3,14 @@ import type { SizeComparison } from '@/types/content';
 import type { Birth, Trimester } from '@/types/pregnancy';
 import type { SizeThemeId, Units } from '@/types/settings';
 
+import type { ContentContext } from '../content/contentContext';
 import { formatLength, formatWeight } from '../content/measurements';
 import { getSizeComparison } from '../content/sizeComparison';
 import { getWeekContent } from '../content/weekContent';
 import { formatDate, formatDateRange } from '../dates/formatDate';
 import { getWeekDateRange, TRIMESTER_DETAILS } from '../pregnancy/gestation';
 import type { PregnancyView } from '../pregnancy/pregnancyView';
+import { joinDetails } from '../text';
 import type { KeepsakeScope } from './scope';
 
 export interface Figure {
@@ -28,16 +30,6 @@ export interface KeepsakeContent {
   figures: [Figure] | [Figure, Figure];
   /** Turns off the festive decorations. */
   isQuiet?: boolean;
-}
-
-export interface ContentContext {
-  view: PregnancyView;
-  themeId: SizeThemeId;
-  units: Units;
-}
-
-export function joinDetails(details: (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function formatMeasurements(

@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 import type { Size } from '@/types/common';
 
 import { UserFacingError } from '../errors';
+import { deleteCacheFiles } from '../files/fileOperations';
 import { encodeJpeg } from '../photos/imageEncoding';
 import { getExportUri, getPhotoUri } from '../storage/paths';
 import type { FormatId } from './formats';
@@ -79,6 +80,6 @@ export async function exportKeepsake(
     await fileStore.moveFile(encodedUri, exportUri);
     return exportUri;
   } finally {
-    await Promise.allSettled(temporaryUris.map((uri) => fileStore.deleteFile(uri)));
+    await deleteCacheFiles(fileStore, temporaryUris);
   }
 }

@@ -9,7 +9,7 @@ import {
   TRIMESTER_DETAILS,
   TRIMESTERS,
 } from '../pregnancy/gestation';
-import type { PregnancyView } from '../pregnancy/pregnancyView';
+import { listTimelineTrimesters, type PregnancyView } from '../pregnancy/pregnancyView';
 
 export type KeepsakeScope =
   Exclude<JournalFilter, { type: 'all' }> | { type: 'birth'; birth: Birth };
@@ -43,8 +43,8 @@ export function formatScope(scope: KeepsakeScope): string {
 }
 
 /** The trimesters of the timeline, then the birth if there is one. */
-export function listNonWeekScopes({ lastTimelineWeek, birth }: PregnancyView): KeepsakeScope[] {
-  const trimesters = TRIMESTERS.slice(0, getTrimester(lastTimelineWeek));
+export function listNonWeekScopes(view: PregnancyView): KeepsakeScope[] {
+  const trimesters = listTimelineTrimesters(view);
   const scopes = trimesters.map((trimester): KeepsakeScope => ({ type: 'trimester', trimester }));
-  return birth ? [...scopes, { type: 'birth', birth }] : scopes;
+  return view.birth ? [...scopes, { type: 'birth', birth: view.birth }] : scopes;
 }

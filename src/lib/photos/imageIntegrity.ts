@@ -1,13 +1,10 @@
 // The decoders of both phones accept a truncated file and draw the part that is present.
 
-export interface ByteSource {
-  size: number;
-  readBytes(offset: number, length: number): Promise<Uint8Array>;
-}
+import type { ByteSource } from '../files/fileOperations';
 
 export type ImageIntegrity = 'complete' | 'truncated' | 'unknownFormat';
 
-const CHUNK_SIZE = 64 * 1024;
+const SCAN_CHUNK_SIZE = 64 * 1024;
 
 // Byte sequences are written as Latin-1 strings.
 const JPEG_SIGNATURE = '\xff\xd8\xff';
@@ -36,10 +33,10 @@ function toDataView(bytes: Uint8Array): DataView {
 /** Reads chunks from the end of the file, so a file without trailing data takes one read. */
 async function hasSequenceAfter(file: ByteSource, minOffset: number, sequence: string) {
   const firstByte = sequence.charCodeAt(0);
-  for (let endOffset = file.size; endOffset > minOffset; endOffset -= CHUNK_SIZE) {
-    const offset = Math.max(minOffset, endOffset - CHUNK_SIZE);
+  for (let endOffset = file.size; endOffset > minOffset; endOffset -= SCAN_CHUNK_SIZE) {
+    const offset = Math.max(minOffset, endOffset - SCAN_CHUNK_SIZE);
     // Chunks overlap, because `sequence` can span a boundary.
-    const chunk = await file.readBytes(offset, CHUNK_SIZE + sequence.length);
+    const chunk = await file.readBytes(offset, SCAN_CHUNK_SIZE + sequence.length);
     let index = chunk.indexOf(firstByte);
     while (index !== -1) {
       if (hasSequenceAt(chunk, index, sequence)) return true;
@@ -56,7 +53,7 @@ async function findJpegScanOffset(file: ByteSource, header: Uint8Array): Promise
   let offset = JPEG_MARKER_SIZE;
   while (offset + JPEG_SEGMENT_HEADER_SIZE <= file.size) {
     if (offset + JPEG_SEGMENT_HEADER_SIZE > chunkOffset + chunk.byteLength) {
-      chunk = toDataView(await file.readBytes(offset, CHUNK_SIZE));
+      chunk = toDataView(await file.readBytes(offset, SCAN_CHUNK_SIZE));
       chunkOffset = offset;
     }
     const index = offset - chunkOffset;
@@ -94,7 +91,7 @@ async function isHeifComplete(file: ByteSource): Promise<boolean> {
 
 /** Identifies the format by its signature, since Android can name HEIC data `.jpeg`. */
 export async function checkImageIntegrity(file: ByteSource): Promise<ImageIntegrity> {
-  const header = await file.readBytes(0, CHUNK_SIZE);
+  const header = await file.readBytes(0, SCAN_CHUNK_SIZE);
   let isComplete: boolean;
   if (hasSequenceAt(header, 0, JPEG_SIGNATURE)) {
     isComplete = await isJpegComplete(file, header);

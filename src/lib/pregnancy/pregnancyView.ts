@@ -1,13 +1,15 @@
 import type { CalendarDate, DateRange } from '@/types/common';
-import type { Birth, Outcome, Pregnancy, PregnancyList } from '@/types/pregnancy';
+import type { Birth, Outcome, Pregnancy, PregnancyList, Trimester } from '@/types/pregnancy';
 
 import { addDays, countDaysBetween, getLaterDate } from '../dates/calendarDate';
 import {
   calculateDueDate,
   calculateGestationalAge,
+  getTrimester,
   LAST_WEEK,
   MAX_DAYS_PAST_DUE,
   TERM_DAYS,
+  TRIMESTERS,
   type GestationalAge,
 } from './gestation';
 
@@ -120,6 +122,13 @@ export function findPregnancyView(
   return pregnancy ? buildPregnancyView(pregnancy, activePregnancyId, today) : null;
 }
 
+export function findActivePregnancyView(
+  list: PregnancyList,
+  today: CalendarDate,
+): PregnancyView | null {
+  return findPregnancyView(list, list.activePregnancyId, today);
+}
+
 /** The active pregnancy first, then the others from the most recent. */
 export function listPregnancyViews(list: PregnancyList, today: CalendarDate): PregnancyView[] {
   return list.pregnancies
@@ -129,6 +138,10 @@ export function listPregnancyViews(list: PregnancyList, today: CalendarDate): Pr
         Number(first.isArchived) - Number(second.isArchived) ||
         countDaysBetween(first.lmpDate, second.lmpDate),
     );
+}
+
+export function listTimelineTrimesters({ lastTimelineWeek }: PregnancyView): Trimester[] {
+  return TRIMESTERS.filter((trimester) => trimester <= getTrimester(lastTimelineWeek));
 }
 
 /** The week that `date` is listed under, or `null` after the week count stopped. */

@@ -6,6 +6,7 @@ import type { Pregnancy, PregnancyList } from '@/types/pregnancy';
 
 import { addDays, getLaterDate } from '../dates/calendarDate';
 import { calculateDueDate } from '../pregnancy/gestation';
+import { collectKnownPregnancyIds } from '../storage/storedData';
 
 export const PLACEHOLDER_LABEL = 'Recovered journal';
 
@@ -39,7 +40,7 @@ export function addPlaceholderPregnancies(
   list: PregnancyList,
   entries: Pick<Entry, 'pregnancyId' | 'date'>[],
 ): PregnancyList {
-  const knownIds = new Set([...list.pregnancies.map(({ id }) => id), ...list.pendingDeletionIds]);
+  const knownIds = collectKnownPregnancyIds(list);
   const unownedEntries = entries.filter(({ pregnancyId }) => !knownIds.has(pregnancyId));
   const placeholders = Object.entries(groupBy(unownedEntries, (entry) => entry.pregnancyId))
     .map(([id, group]) =>

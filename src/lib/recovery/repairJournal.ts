@@ -9,7 +9,7 @@ import {
   RECOVERY_MARKER_KEY,
   type DataRecord,
 } from '../storage/records';
-import { listReferencedPhotos, type StoredData } from '../storage/storedData';
+import { collectReferencedFileNames, type StoredData } from '../storage/storedData';
 import { adoptPhotos } from './adoptPhotos';
 import { addPlaceholderPregnancies } from './placeholderPregnancies';
 import { rebuildStore, type RebuiltStore } from './rebuildStore';
@@ -54,7 +54,7 @@ export async function completeRepair(
 ): Promise<RepairReport> {
   const data = store.getData();
   const fileNames = new Set(await listPhotoFileNames(services.fileStore));
-  const referencedFileNames = new Set(listReferencedPhotos(data).map(({ fileName }) => fileName));
+  const referencedFileNames = collectReferencedFileNames(data);
   const unreferencedFileNames = [...fileNames].filter((name) => !referencedFileNames.has(name));
 
   let list = addPlaceholderPregnancies(data.pregnancyList, [...data.entries, ...data.drafts]);

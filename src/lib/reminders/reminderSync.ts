@@ -1,13 +1,13 @@
 import type { AppContext } from '../appContext';
 import { getToday } from '../dates/calendarDate';
-import { findPregnancyView } from '../pregnancy/pregnancyView';
+import { findActivePregnancyView } from '../pregnancy/pregnancyView';
 import { createStateSync } from '../stateSync';
 import { buildReminderSchedule } from './reminderSchedule';
 
 async function readReminderState({ database, services }: AppContext) {
   const data = database.getData();
   const { pregnancyList, settings } = data;
-  const view = findPregnancyView(pregnancyList, pregnancyList.activePregnancyId, getToday());
+  const view = findActivePregnancyView(pregnancyList, getToday());
   const schedule = buildReminderSchedule(view, data, new Date());
   const canSchedule = schedule.length > 0 && (await services.reminders.permission()) === 'granted';
 

@@ -10,6 +10,7 @@ import {
   type StoredRecord,
 } from './records';
 import { listReplicas, type Replica } from './replicas';
+import { collectKnownPregnancyIds } from './storedData';
 
 export type StorageServices = Pick<Services, 'keyValueStore' | 'fileStore'>;
 
@@ -54,7 +55,7 @@ async function hasUnownedData(
     const photoFileNames = await services.fileStore.listFileNames(getPhotoUri(services.fileStore));
     return entryRecords.length > 0 || photoFileNames.length > 0;
   }
-  const knownIds = new Set([...list.pregnancies.map(({ id }) => id), ...list.pendingDeletionIds]);
+  const knownIds = collectKnownPregnancyIds(list);
   return entryRecords.some(({ data }) => !knownIds.has(data.pregnancyId));
 }
 

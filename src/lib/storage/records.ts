@@ -4,7 +4,7 @@ import { draftSchema, entrySchema } from '@/types/journal';
 import { pregnancyListSchema } from '@/types/pregnancy';
 import { entitlementSchema, settingsSchema } from '@/types/settings';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 export const KEY_PREFIX = 'plumlet.';
 const ENTRY_KEY_PREFIX = `${KEY_PREFIX}entry.`;
 const DRAFT_KEY_PREFIX = `${KEY_PREFIX}draft.`;

@@ -3,7 +3,7 @@ import type { FileStore } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
 import { completePendingDeletions } from '../pregnancy/deletePregnancy';
 import { getExportUri, getPhotoUri, getReplicaUri, getThumbnailUri } from './paths';
-import { listReferencedPhotos, type StoredData } from './storedData';
+import { collectReferencedFileNames, type StoredData } from './storedData';
 
 async function deleteMatchingFiles(
   fileStore: FileStore,
@@ -17,7 +17,7 @@ async function deleteMatchingFiles(
 }
 
 async function deleteUnreferencedFiles(fileStore: FileStore, data: StoredData) {
-  const referencedFileNames = new Set(listReferencedPhotos(data).map((photo) => photo.fileName));
+  const referencedFileNames = collectReferencedFileNames(data);
   const isUnreferenced = (fileName: string) => !referencedFileNames.has(fileName);
 
   await fileStore.deleteDirectory(getExportUri(fileStore));

@@ -35,11 +35,24 @@ export function createEmptyData(units: Units): StoredData {
   };
 }
 
+export function findEntry({ entries }: StoredData, entryId: string): Entry | undefined {
+  return entries.find(({ id }) => id === entryId);
+}
+
+/** The ids that an entry may refer to, which include those of unfinished deletions. */
+export function collectKnownPregnancyIds(list: PregnancyList): Set<string> {
+  return new Set([...list.pregnancies.map(({ id }) => id), ...list.pendingDeletionIds]);
+}
+
 export function listReferencedPhotos(data: Pick<StoredData, 'entries' | 'drafts'>): Photo[] {
   return [
     ...data.entries.flatMap((entry) => entry.photos),
     ...data.drafts.flatMap((draft) => draft.addedPhotos),
   ];
+}
+
+export function collectReferencedFileNames(data: StoredData): Set<string> {
+  return new Set(listReferencedPhotos(data).map(({ fileName }) => fileName));
 }
 
 /** `first`, followed by the photos of `second` that it lacks. */

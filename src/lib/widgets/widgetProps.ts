@@ -7,7 +7,7 @@ import type { Units } from '@/types/settings';
 import { formatLength, formatWeight } from '../content/measurements';
 import { getEffectiveThemeId, getSizeComparison } from '../content/sizeComparison';
 import { getWeekContent } from '../content/weekContent';
-import { findPregnancyView, type Countdown } from '../pregnancy/pregnancyView';
+import { findActivePregnancyView, type Countdown } from '../pregnancy/pregnancyView';
 import type { StoredData } from '../storage/storedData';
 import { formatCount } from '../text';
 
@@ -35,7 +35,7 @@ function formatCountdown({ daysLeft, daysPastDue }: Countdown): string {
 }
 
 export function buildWidgetProps(data: WidgetData, date: CalendarDate): WidgetProps {
-  const view = findPregnancyView(data.pregnancyList, data.pregnancyList.activePregnancyId, date);
+  const view = findActivePregnancyView(data.pregnancyList, date);
   if (!view?.countdown || view.countdown.stage === 'archiveSuggested') return NEUTRAL_WIDGET_PROPS;
 
   const { countdown, lmpDate } = view;

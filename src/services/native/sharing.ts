@@ -4,7 +4,6 @@ import type { SharedFileType, Sharing } from '../sharing';
 
 const OPTIONS_BY_FILE_TYPE: Record<SharedFileType, SharingOptions> = {
   jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
-  png: { mimeType: 'image/png', UTI: 'public.png' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
   text: { mimeType: 'text/plain', UTI: 'public.plain-text' },

@@ -1,5 +1,5 @@
 /** `unverified` occurs only on iOS, when a transaction fails StoreKit's signature check. */
-export type PurchaseState = 'purchased' | 'pending' | 'unverified' | 'none';
+type PurchaseState = 'purchased' | 'pending' | 'unverified' | 'none';
 
 /**
  * The `code` of a rejection that comes from the store. On Android, `ERR_NOT_ALLOWED` covers both a

@@ -1,9 +1,4 @@
-import type { Size } from '@/types/common';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Size } from '@/types/common';
 
 /** In pixels of the exported file. `rotation` is in degrees, clockwise about the center. */
 export interface Box extends Point, Size {

@@ -1,3 +1,6 @@
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
+
 import { createBox, type Box } from './geometry';
 import { estimateTextWidth } from './textWidth';
 import type { FontRole, TextLayer } from './types';
@@ -12,7 +15,7 @@ type Line = Paragraph & { text: string };
 const LINE_HEIGHTS: Record<FontRole, number> = { heading: 1.08, body: 1.36 };
 /** The descenders of the heading font extend this far below its line, in em. */
 const DESCENDER_GAP = 0.16;
-/** Font sizes shrink toward this size, so large text gives up more space than small text. */
+/** Font sizes shrink toward this size, so large text shrinks more than small text. */
 const SMALL_FONT_SIZE = 18;
 const SHRINK_STEP_COUNT = 30;
 /** A line that would shrink below this fraction of its font size is split instead. */
@@ -26,12 +29,11 @@ function getMaxWidth(lines: string[], font: FontRole): number {
 
 /** The two lines of the most similar width, or one line when `text` has no break position. */
 function splitText(text: string, font: FontRole): string[] {
-  return [...text.matchAll(BREAK_PATTERN)]
-    .map(({ index }) => [text.slice(0, index).trim(), text.slice(index).trim()])
-    .reduce(
-      (best, lines) => (getMaxWidth(lines, font) < getMaxWidth(best, font) ? lines : best),
-      [text],
-    );
+  const splits = [...text.matchAll(BREAK_PATTERN)].map(({ index }) => [
+    text.slice(0, index).trim(),
+    text.slice(index).trim(),
+  ]);
+  return minBy([[text], ...splits], (lines) => getMaxWidth(lines, font)) ?? [text];
 }
 
 function breakLines(paragraph: Line, width: number): string[] {
@@ -51,10 +53,10 @@ function fitToWidth(paragraph: Line, width: number): Line[] {
 }
 
 function getTotalHeight(lines: Line[]): number {
-  return lines.reduce((height, { text, font, fontSize }) => {
+  return sumBy(lines, ({ text, font, fontSize }) => {
     const gap = font === 'heading' && /[gjpqy,]/.test(text) ? DESCENDER_GAP : 0;
-    return height + fontSize * (LINE_HEIGHTS[font] + gap);
-  }, 0);
+    return fontSize * (LINE_HEIGHTS[font] + gap);
+  });
 }
 
 function shrinkParagraph(paragraph: Line, step: number): Line {

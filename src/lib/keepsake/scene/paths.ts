@@ -1,4 +1,6 @@
-import { getCenter, type Box, type Point } from './geometry';
+import type { Point } from '@/types/common';
+
+import { getCenter, type Box } from './geometry';
 
 // Each `create` function returns SVG path data and ignores the rotation of its box.
 

@@ -1,5 +1,4 @@
-import memoize from 'lodash/memoize';
-
+import { createWidthEstimator } from '../../textWidth';
 import type { FontRole } from './types';
 
 // Advance widths in em, from the two bundled fonts. The first matching class applies.
@@ -17,16 +16,14 @@ const CHARACTER_CLASSES = [
   // Chinese, Japanese and Korean.
   { pattern: /[\u3000-\ud7af]/, heading: 1, body: 1 },
 ];
-const EMOJI_WIDTH = 1.3;
 
-const findCharacterClass = memoize((character: string) =>
-  CHARACTER_CLASSES.find(({ pattern }) => pattern.test(character)),
-);
+function createFontEstimator(font: FontRole) {
+  return createWidthEstimator(CHARACTER_CLASSES.map((widths) => [widths.pattern, widths[font]]));
+}
+
+const ESTIMATORS = { heading: createFontEstimator('heading'), body: createFontEstimator('body') };
 
 /** The approximate width of `text` in em. */
 export function estimateTextWidth(text: string, font: FontRole): number {
-  return [...text].reduce(
-    (width, character) => width + (findCharacterClass(character)?.[font] ?? EMOJI_WIDTH),
-    0,
-  );
+  return ESTIMATORS[font](text);
 }

@@ -68,7 +68,7 @@ export interface Layout {
   ornament?: Box;
 }
 
-export interface FormatLayouts {
+interface FormatLayouts {
   byPhotoCount: [Layout, Layout, Layout, Layout, Layout];
   comparison: Layout;
 }

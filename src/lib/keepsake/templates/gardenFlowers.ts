@@ -1,6 +1,7 @@
 import { ILLUSTRATIONS } from '@/constants/illustrations';
+import type { Point } from '@/types/common';
 
-import { createSquare, getCenter, getPointOnCircle, type Box, type Point } from '../scene/geometry';
+import { createSquare, getCenter, getPointOnCircle, type Box } from '../scene/geometry';
 import type { DrawingLayer } from '../scene/types';
 
 type SprigName = 'leaf-sprig' | 'flower-sprig';
