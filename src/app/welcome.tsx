@@ -3,7 +3,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { DisclaimerCard } from '@/components/shell/DisclaimerCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { CenteredHeading } from '@/components/ui/CenteredHeading';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { IllustrationBadge } from '@/components/ui/Illustration';
 import { Column } from '@/components/ui/Layout';
@@ -41,12 +41,11 @@ export default function WelcomeRoute() {
           <IllustrationBadge source="plum-branch" size={illustrationSize} />
         </EntranceView>
         <EntranceView index={1}>
-          <AppText role="heading" variant="display" align="center">
-            Welcome to Plumlet
-          </AppText>
-          <AppText color="textMuted" align="center">
-            Watch your baby grow week by week, and keep every little moment.
-          </AppText>
+          <CenteredHeading
+            title="Welcome to Plumlet"
+            message="Watch your baby grow week by week, and keep every little moment."
+            variant="display"
+          />
         </EntranceView>
         <EntranceView index={2}>
           <DisclaimerCard />

@@ -1,8 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { describeError } from '@/lib/errors';
-
-import { useSnackbar } from './useSnackbar';
+import { useErrorSnackbar } from './useSnackbar';
 
 const DEFAULT_ERROR_MESSAGE = 'That couldn’t be saved. Please try again.';
 
@@ -14,7 +12,7 @@ export function useAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<void>,
   onError?: (error: unknown) => void,
 ) {
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar(DEFAULT_ERROR_MESSAGE);
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state update has rendered.
   const isRunningRef = useRef(false);
@@ -27,7 +25,7 @@ export function useAction<Parameters extends unknown[]>(
       await action(...parameters);
     } catch (error) {
       if (onError) onError(error);
-      else showSnackbar(describeError(error, DEFAULT_ERROR_MESSAGE), 'error');
+      else showError(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -14,7 +14,7 @@ import { formatDate } from '@/lib/dates/formatDate';
 import { BackupContentsCard } from './BackupContentsCard';
 import { RestoreReportScreen } from './RestoreReportScreen';
 
-/** Says what a validated backup holds, and restores it on request. */
+/** Lists the contents of a validated backup, and restores it on request. */
 export function RestoreBackupScreen({ backup, onPick }: { backup: Backup; onPick(): void }) {
   const context = useAppContext();
   const { run, cancel, progress, result, errorMessage } = useProgressAction(

@@ -1,24 +1,20 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { describeError } from '@/lib/errors';
+import { useErrorSnackbar } from '@/hooks/useSnackbar';
 
-const FAILURE_MESSAGE = 'The book couldn’t be shared. Please try again.';
+const ERROR_MESSAGE = 'The book couldn’t be shared. Please try again.';
 
 export function ShareBookButton({ uri }: { uri: string }) {
   const { sharing } = useAppContext().services;
-  const showSnackbar = useSnackbar();
-  const share = useAction(
-    () => sharing.shareFile(uri, 'pdf'),
-    (error) => showSnackbar(describeError(error, FAILURE_MESSAGE), 'error'),
-  );
+  const showError = useErrorSnackbar(ERROR_MESSAGE);
+  const shareAction = useAction(() => sharing.shareFile(uri, 'pdf'), showError);
   return (
     <ActionButton
       label="Share or print"
       icon="share"
-      isLoading={share.isRunning}
-      onPress={share.run}
+      isLoading={shareAction.isRunning}
+      onPress={shareAction.run}
     />
   );
 }

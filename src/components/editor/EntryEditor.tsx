@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { DateInput } from '@/components/ui/DateInput';
+import { FormDateInput } from '@/components/ui/FormDateInput';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,18 +37,17 @@ export function EntryEditor({ view, initialDraft }: { view: PregnancyView; initi
         <PageHeader
           title={isNew ? 'New entry' : 'Edit entry'}
           actions={
-            <>
-              {isNew && <WeekTag view={view} date={date} />}
-              {!isNew && (
-                <IconButton
-                  icon="trash-2"
-                  label="Delete entry"
-                  color="error"
-                  disabled={draftPhotos.isAdding}
-                  onPress={deleteAction.run}
-                />
-              )}
-            </>
+            isNew ? (
+              <WeekTag view={view} date={date} />
+            ) : (
+              <IconButton
+                icon="trash-2"
+                label="Delete entry"
+                color="error"
+                disabled={draftPhotos.isAdding}
+                onPress={deleteAction.run}
+              />
+            )
           }
         />
       }
@@ -69,18 +68,11 @@ export function EntryEditor({ view, initialDraft }: { view: PregnancyView; initi
         <Notice tone="teal" icon="bookmark" message="We kept your draft, just as you left it." />
       )}
       <SurfaceCard>
-        <Controller
+        <FormDateInput
           control={form.control}
           name="date"
-          render={({ field, fieldState }) => (
-            <DateInput
-              label="Date"
-              value={field.value}
-              range={view.entryDateRange}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+          label="Date"
+          range={view.entryDateRange}
         />
         <FormTextField
           control={form.control}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { CenteredHeading } from '@/components/ui/CenteredHeading';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { Column } from '@/components/ui/Layout';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
@@ -27,14 +27,12 @@ function SummaryHeadline({ job }: { job: ImportJob }) {
     <EntranceView>
       <Column gap="lg" style={styles.headline}>
         <PhotoStack job={job} />
-        <Column gap="xs">
-          <AppText role="heading" variant="headline" align="center">
-            {headline}
-          </AppText>
-          <AppText color="textMuted" align="center">
-            {formatImportDetail(job)}
-          </AppText>
-        </Column>
+        <CenteredHeading
+          title={headline}
+          message={formatImportDetail(job)}
+          variant="headline"
+          gap="xs"
+        />
       </Column>
     </EntranceView>
   );

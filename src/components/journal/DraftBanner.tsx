@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +9,9 @@ import { useStoredData } from '@/hooks/useStoredData';
 import { createStylesHook } from '@/hooks/useTheme';
 import { listUnsavedDrafts } from '@/lib/journal/findDraft';
 
-/** Leads back to writing that was unsaved when the process ended. */
+import { openEntryEditor } from './journalRoutes';
+
+/** Opens a draft that was unsaved when the process ended. */
 export function DraftBanner({
   pregnancyId,
   style,
@@ -23,10 +24,7 @@ export function DraftBanner({
   if (!entryId) return null;
 
   return (
-    <Touchable
-      onPress={() => router.navigate({ pathname: '/editor', params: { entryId } })}
-      style={[styles.banner, style]}
-    >
+    <Touchable onPress={() => openEntryEditor(entryId)} style={[styles.banner, style]}>
       <Icon name="bookmark" color="terracotta" size={18} />
       <Column fill>
         <AppText variant="label" color="terracotta" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

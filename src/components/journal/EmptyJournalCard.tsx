@@ -1,7 +1,6 @@
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { CenteredHeading } from '@/components/ui/CenteredHeading';
 import { IllustrationBadge } from '@/components/ui/Illustration';
-import { Column } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatEmptyTitle } from '@/lib/journal/filterEntries';
@@ -21,16 +20,11 @@ export function EmptyJournalCard({ view, week, filter }: EmptyJournalCardProps) 
   return (
     <SurfaceCard>
       <IllustrationBadge source="open-notebook" size={isCompact ? 72 : 132} />
-      <Column>
-        <AppText role="heading" variant={isCompact ? 'heading' : 'headline'} align="center">
-          {formatEmptyTitle('entries', filter)}
-        </AppText>
-        {!view.isArchived && !isCompact && (
-          <AppText color="textMuted" align="center">
-            A few words or one photo is plenty.
-          </AppText>
-        )}
-      </Column>
+      <CenteredHeading
+        title={formatEmptyTitle('entries', filter)}
+        message={view.isArchived || isCompact ? undefined : 'A few words or one photo is plenty.'}
+        variant={isCompact ? 'heading' : 'headline'}
+      />
       {!view.isArchived && (
         <ActionButton
           label="Write an entry"

@@ -16,6 +16,7 @@ import { formatDate } from '@/lib/dates/formatDate';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { Entry, Photo } from '@/types/journal';
 
+import { openEntryEditor } from './journalRoutes';
 import { WeekTag } from './WeekTag';
 
 const CELL_PADDING = 6;
@@ -70,7 +71,6 @@ export function EntryPage({ view, entry }: { view: PregnancyView; entry: Entry }
   // With an odd count the first photo spans both columns, so the grid has no empty cell.
   const isFullWidth = (index: number) =>
     entry.photos.length <= 2 || (index === 0 && entry.photos.length % 2 === 1);
-  const openEditor = () => router.navigate({ pathname: '/editor', params: { entryId: entry.id } });
 
   return (
     <ScreenFrame>
@@ -85,7 +85,7 @@ export function EntryPage({ view, entry }: { view: PregnancyView; entry: Entry }
               icon="edit-3"
               variant="tonal"
               size="small"
-              onPress={openEditor}
+              onPress={() => openEntryEditor(entry.id)}
             />
           )
         }

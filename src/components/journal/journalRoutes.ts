@@ -15,6 +15,10 @@ export function openNewEntryInWeek(view: PregnancyView, week: number): void {
   else openNewEntry(getWeekDateRange(view.lmpDate, week).startDate);
 }
 
+export function openEntryEditor(entryId: string): void {
+  router.navigate({ pathname: '/editor', params: { entryId } });
+}
+
 export function openKeepsake(
   pregnancyId: string,
   scope: { week: number } | { trimester: Trimester } | { birth: 'true' },

@@ -9,16 +9,16 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type ExportActionsProps = Omit<ReturnType<typeof useKeepsakeExport>, 'captureRequest'>;
 
-export function ExportActions({ saveAction, shareAction, problem }: ExportActionsProps) {
+export function ExportActions({ saveAction, shareAction, failure }: ExportActionsProps) {
   const isRunning = saveAction.isRunning || shareAction.isRunning;
   useAnnouncement(isRunning ? 'Making your picture' : undefined);
 
   return (
     <>
-      {problem?.type === 'denied' && (
+      {failure?.type === 'denied' && (
         <PermissionNotice message="Plumlet isn’t allowed to add to your photos. You can still use Share." />
       )}
-      {problem?.type === 'failed' && <Notice tone="error" message={problem.message} />}
+      {failure?.type === 'failed' && <Notice tone="error" message={failure.message} />}
       <Row gap="sm" wrap>
         <ActionButton
           label="Save"

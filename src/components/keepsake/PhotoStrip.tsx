@@ -41,7 +41,7 @@ export function PhotoStrip({ options, selection, emptyMessage, onChange }: Photo
 
   const hasGrid = options.length > MAX_KEEPSAKE_PHOTO_COUNT;
   const tiles = hasGrid ? selection : options;
-  const hasRoomForText = tiles.length <= MAX_LABELED_TILE_COUNT;
+  const hasSpaceForText = tiles.length <= MAX_LABELED_TILE_COUNT;
   const isFull = selection.length === MAX_KEEPSAKE_PHOTO_COUNT;
   const choiceProps = {
     selection,
@@ -59,12 +59,12 @@ export function PhotoStrip({ options, selection, emptyMessage, onChange }: Photo
         </View>
       ))}
       <Row fill justify="flex-end">
-        {!hasGrid && hasRoomForText && (
+        {!hasGrid && hasSpaceForText && (
           <AppText variant="caption" color="textMuted" align="right">
             Tap a photo to add or remove it
           </AppText>
         )}
-        {hasGrid && hasRoomForText && (
+        {hasGrid && hasSpaceForText && (
           <ActionButton
             label="Choose photos"
             icon="grid"
@@ -74,7 +74,7 @@ export function PhotoStrip({ options, selection, emptyMessage, onChange }: Photo
             style={styles.button}
           />
         )}
-        {hasGrid && !hasRoomForText && (
+        {hasGrid && !hasSpaceForText && (
           <IconButton icon="grid" label="Choose photos" onPress={openGrid} />
         )}
       </Row>

@@ -1,10 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CardHeading } from '@/components/ui/CardHeading';
-import { DateInput } from '@/components/ui/DateInput';
+import { FormDateInput } from '@/components/ui/FormDateInput';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IllustrationBadge } from '@/components/ui/Illustration';
@@ -48,19 +48,7 @@ export function BirthForm({ view }: { view: PregnancyView }) {
     >
       <IllustrationBadge source="baby-booties" size={128} />
       <SurfaceCard>
-        <Controller
-          control={control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateInput
-              label="Date of birth"
-              value={field.value}
-              range={dateRange}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormDateInput control={control} name="date" label="Date of birth" range={dateRange} />
         <FormTextField
           control={control}
           name="name"

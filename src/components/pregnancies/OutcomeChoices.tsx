@@ -34,6 +34,9 @@ const CONFIRMATIONS = {
   },
 };
 
+const BIRTH_REMOVAL_MESSAGE =
+  'The birth details you entered will be cleared. Your entries and photos stay.';
+
 function ChoiceCard({
   onPress,
   ...props
@@ -51,11 +54,9 @@ export function OutcomeChoices({ view }: { view: PregnancyView }) {
   const requestConfirmation = useConfirmation();
 
   const chooseAction = useAction(async (type: keyof typeof CONFIRMATIONS) => {
-    const { message, ...options } = CONFIRMATIONS[type];
-    const birthMessage =
-      'The birth details you entered will be cleared. Your entries and photos stay.';
-    if (!(await requestConfirmation({ ...options, message: view.birth ? birthMessage : message })))
-      return;
+    const confirmation = CONFIRMATIONS[type];
+    const message = view.birth ? BIRTH_REMOVAL_MESSAGE : confirmation.message;
+    if (!(await requestConfirmation({ ...confirmation, message }))) return;
 
     // The weeks stay where an earlier choice stopped them.
     const date = view.countdown ? today : view.dateRange.endDate;

@@ -11,7 +11,7 @@ interface PhotoProgressProps {
   onCancel(): void;
 }
 
-/** The progress of a task that goes through photos. It can be canceled until the last one is done. */
+/** The progress of a task that processes photos. It can be canceled until the last one is done. */
 export function PhotoProgress({ label, progress, onCancel }: PhotoProgressProps) {
   const { completedCount, totalCount } = progress;
   const isFinishing = completedCount === totalCount;

@@ -16,7 +16,7 @@ interface ReportScreenProps {
   title: string;
   message: string;
   counts: { entryCount: number; photoCount: number; lostEntryCount: number };
-  /** What could not be brought back as it was. */
+  /** Describes the data that was not recovered intact. */
   notes: string[];
   onContinue(): void;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 import { IllustrationBadge, type IllustrationSource } from './Illustration';
 import { Column } from './Layout';
 
@@ -22,14 +22,7 @@ export function EmptyView({ illustration, title, message, children }: EmptyViewP
   return (
     <Column gap="lg" justify="center" style={styles.container}>
       <IllustrationBadge source={illustration} size={illustrationSize} />
-      <Column gap="xs">
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <CenteredHeading title={title} message={message} gap="xs" />
       {children ? <Column gap="sm">{children}</Column> : null}
     </Column>
   );

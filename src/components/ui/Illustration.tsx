@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { ILLUSTRATIONS, type IllustrationName } from '@/constants/illustrations';
-import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 /** An interface drawing by name, or the image module of a size comparison. */
@@ -30,15 +29,11 @@ export function Illustration({ source, size }: IllustrationProps) {
 }
 
 /** A drawing on a slightly irregular round background. */
-export function IllustrationBadge({
-  source,
-  size,
-  color = 'illustrationBackground',
-}: IllustrationProps & { color?: ColorName }) {
+export function IllustrationBadge({ source, size }: IllustrationProps) {
   const shapeStyle = {
     width: size,
     height: size * 0.95,
-    backgroundColor: useColors()[color],
+    backgroundColor: useColors().illustrationBackground,
     borderTopLeftRadius: size * 0.5,
     borderTopRightRadius: size * 0.45,
     borderBottomRightRadius: size * 0.5,

@@ -2,7 +2,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 import { EntranceView } from './EntranceView';
 import { IllustrationBadge, type IllustrationSource } from './Illustration';
 import { Column } from './Layout';
@@ -20,14 +20,7 @@ export function PageIntroduction({ illustration, title, message }: PageIntroduct
     <EntranceView>
       <Column gap="sm" style={{ paddingTop: SPACING.sm }}>
         <IllustrationBadge source={illustration} size={isTall ? 160 : 92} />
-        <Column>
-          <AppText role="heading" variant={isTall ? 'title' : 'headline'} align="center">
-            {title}
-          </AppText>
-          <AppText color="textMuted" align="center">
-            {message}
-          </AppText>
-        </Column>
+        <CenteredHeading title={title} message={message} variant={isTall ? 'title' : 'headline'} />
       </Column>
     </EntranceView>
   );

@@ -21,7 +21,7 @@ interface PhotoImageProps {
 const MIN_CAPTION_BOX_HEIGHT = 70;
 
 function MissingPhoto() {
-  const [hasRoomForCaption, setHasRoomForCaption] = useState(true);
+  const [hasSpaceForCaption, setHasRoomForCaption] = useState(true);
   return (
     <Column
       align="center"
@@ -32,7 +32,7 @@ function MissingPhoto() {
       style={StyleSheet.absoluteFill}
     >
       <Icon name="image" color="textMuted" />
-      {hasRoomForCaption && (
+      {hasSpaceForCaption && (
         <AppText variant="smallLabel" color="textMuted" align="center" maxFontSizeMultiplier={1}>
           Photo missing
         </AppText>

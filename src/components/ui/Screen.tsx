@@ -12,7 +12,7 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The background and top inset, for a screen that brings its own list. */
+/** The background and top inset, for a screen that renders its own list. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return <View style={[styles.frame, { paddingTop: useSafeAreaInsets().top }]}>{children}</View>;

@@ -8,7 +8,7 @@ import { createBook, type BookFile } from '@/lib/book/createBook';
 import { describeError } from '@/lib/errors';
 import type { TaskProgress } from '@/lib/taskProgress';
 
-const FAILURE_MESSAGE = 'The book couldn’t be made. Your journal is safe. Please try again.';
+const ERROR_MESSAGE = 'The book couldn’t be made. Your journal is safe. Please try again.';
 
 type BookJobState =
   | { status: 'idle' }
@@ -30,7 +30,7 @@ export function useBookJob() {
       if (file) setState({ status: 'done', file });
     } catch (error) {
       if (signal.aborted) return;
-      setState({ status: 'failed', message: describeError(error, FAILURE_MESSAGE) });
+      setState({ status: 'failed', message: describeError(error, ERROR_MESSAGE) });
     }
   });
 

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useExitGuard } from '@/hooks/useExitGuard';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { useErrorSnackbar, useSnackbar } from '@/hooks/useSnackbar';
 import { describeError } from '@/lib/errors';
 import { deleteEntry } from '@/lib/journal/deleteEntry';
 import { createDraftInputSchema, hasDraftChanges } from '@/lib/journal/draftRules';
@@ -22,6 +22,7 @@ import { useDraftPhotos } from './useDraftPhotos';
 export function useEntryEditor(view: PregnancyView, entry: Entry | undefined, initialDraft: Draft) {
   const context = useAppContext();
   const showSnackbar = useSnackbar();
+  const showDeleteError = useErrorSnackbar('The entry couldn’t be deleted. Please try again.');
   const requestConfirmation = useConfirmation();
   const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
 
@@ -63,26 +64,19 @@ export function useEntryEditor(view: PregnancyView, entry: Entry | undefined, in
       ),
   );
 
-  const deleteAction = useAction(
-    async () => {
-      const isConfirmed = await requestConfirmation({
-        title: 'Delete this entry?',
-        message: 'Its words and photos will be removed from Plumlet. This can’t be undone.',
-        confirmLabel: 'Delete',
-        cancelLabel: 'Keep it',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await autosave.flushDraft();
-      await deleteEntry(context, initialDraft.entryId);
-      returnToJournal('Entry deleted');
-    },
-    (error) =>
-      showSnackbar(
-        describeError(error, 'The entry couldn’t be deleted. Please try again.'),
-        'error',
-      ),
-  );
+  const deleteAction = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this entry?',
+      message: 'Its words and photos will be removed from Plumlet. This can’t be undone.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await autosave.flushDraft();
+    await deleteEntry(context, initialDraft.entryId);
+    returnToJournal('Entry deleted');
+  }, showDeleteError);
 
   return {
     form,

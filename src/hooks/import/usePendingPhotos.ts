@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppContext } from '@/hooks/useAppContext';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { describeError } from '@/lib/errors';
+import { useErrorSnackbar, useSnackbar } from '@/hooks/useSnackbar';
 import { recoverPendingPhotos } from '@/lib/import/recoverPendingPhotos';
 import { formatCount } from '@/lib/text';
 
@@ -13,6 +12,7 @@ const ERROR_MESSAGE = 'The photos you chose couldn’t be opened. Please choose 
 export function usePendingPhotos(): void {
   const context = useAppContext();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar(ERROR_MESSAGE);
 
   async function resumeSelection() {
     const recovery = await recoverPendingPhotos(context);
@@ -28,7 +28,7 @@ export function usePendingPhotos(): void {
   }
 
   const handleLaunch = useEffectEvent(() => {
-    resumeSelection().catch((error) => showSnackbar(describeError(error, ERROR_MESSAGE), 'error'));
+    resumeSelection().catch(showError);
   });
   useEffect(() => handleLaunch(), []);
 }

@@ -8,7 +8,7 @@ import { describeError } from '@/lib/errors';
 import { exportKeepsake } from '@/lib/keepsake/exportKeepsake';
 import type { Scene } from '@/lib/keepsake/scene/types';
 
-const FAILURE_MESSAGE = 'Your picture couldn’t be made. Please try again.';
+const ERROR_MESSAGE = 'Your picture couldn’t be made. Please try again.';
 
 /** Asks the screen to mount a `CaptureView`. */
 export interface CaptureRequest {
@@ -18,14 +18,14 @@ export interface CaptureRequest {
   onError(error: Error): void;
 }
 
-export type ExportProblem = { type: 'denied' } | { type: 'failed'; message: string };
+export type ExportFailure = { type: 'denied' } | { type: 'failed'; message: string };
 
 export function useKeepsakeExport(scene: Scene, fileName: string) {
   const { services } = useAppContext();
   const showSnackbar = useSnackbar();
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(null);
-  // A problem is shown only until the user changes the scene that it occurred with.
-  const [lastProblem, setLastProblem] = useState<(ExportProblem & { scene: Scene }) | null>(null);
+  // A failure is shown only until the user changes the scene that it occurred with.
+  const [lastFailure, setLastFailure] = useState<(ExportFailure & { scene: Scene }) | null>(null);
 
   async function captureScene(photoUris: string[]): Promise<string> {
     try {
@@ -39,17 +39,17 @@ export function useKeepsakeExport(scene: Scene, fileName: string) {
   }
 
   function createFile(): Promise<string> {
-    setLastProblem(null);
+    setLastFailure(null);
     return exportKeepsake(services, { scene, fileName }, captureScene);
   }
 
   function showFailure(error: unknown) {
-    setLastProblem({ type: 'failed', message: describeError(error, FAILURE_MESSAGE), scene });
+    setLastFailure({ type: 'failed', message: describeError(error, ERROR_MESSAGE), scene });
   }
 
   const saveAction = useAction(async () => {
     if (!(await services.photoLibrary.requestWritePermission())) {
-      setLastProblem({ type: 'denied', scene });
+      setLastFailure({ type: 'denied', scene });
       return;
     }
     await services.photoLibrary.saveImage(await createFile());
@@ -61,6 +61,6 @@ export function useKeepsakeExport(scene: Scene, fileName: string) {
     showFailure,
   );
 
-  const problem = lastProblem?.scene === scene ? lastProblem : null;
-  return { saveAction, shareAction, captureRequest, problem };
+  const failure = lastFailure?.scene === scene ? lastFailure : null;
+  return { saveAction, shareAction, captureRequest, failure };
 }

@@ -25,7 +25,7 @@ export function useReminderPermission() {
   useEffect(refreshPermission, [refreshPermission]);
   useAppStateListener((status) => status === 'active' && refreshPermission());
 
-  // The setting is saved after a refusal too, so allowing notifications later is all it takes.
+  // The setting is saved after a denial too, so a later grant schedules the reminders.
   const enableAction = useAction(async () => {
     setPermission(await reminders.requestPermission());
     await updateSettings(context, { remindersOn: true, reminderOfferDismissed: true });

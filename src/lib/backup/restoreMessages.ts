@@ -15,7 +15,7 @@ export function describeRestore(report: RestoreReport): string {
   return 'There were no new entries or photos to add.';
 }
 
-/** One sentence for each thing that a restore could not bring back as it was. */
+/** One sentence for each kind of data that a restore did not recover intact. */
 export function listRestoreNotes({ unavailablePhotoCount, repair }: RestoreReport): string[] {
   const notes = repair ? listRepairNotes(repair) : [];
   if (unavailablePhotoCount > 0) {

@@ -21,16 +21,16 @@ export type FilledBlock =
   | { type: keyof Ornaments; height: number; drawing: Drawing };
 
 /** How much the existing `blocks` can grow. */
-function calculateSpareHeight(blocks: { height: number }[], contentSize: Size): number {
+function calculateUnusedHeight(blocks: { height: number }[], contentSize: Size): number {
   return Math.max(0, calculateFreeHeight(blocks, contentSize) + BLOCK_GAP);
 }
 
 function enlargePhotos(blocks: Block[], contentSize: Size): FilledBlock[] {
-  const spareHeight = calculateSpareHeight(blocks, contentSize);
+  const unusedHeight = calculateUnusedHeight(blocks, contentSize);
   const photoBlockCount = blocks.filter(({ type }) => type === 'photos').length;
   return blocks.map((block) => {
     if (block.type !== 'photos') return block;
-    const height = block.height + spareHeight / photoBlockCount;
+    const height = block.height + unusedHeight / photoBlockCount;
     const rows = arrangePhotos(block.photos, { width: contentSize.width, height });
     return { type: 'photoRows', height: calculateRowsHeight(rows), rows };
   });

@@ -9,7 +9,7 @@ import { getPhotoUri } from '../storage/paths';
 const MAX_EDGE = 1800;
 const MIN_EDGE = 320;
 const JPEG_QUALITY = 0.72;
-// The file size falls more slowly than the pixel count, so each retry aims below the limit.
+// The file size falls more slowly than the pixel count, so each retry targets less than the limit.
 const RETRY_SCALE = 0.9;
 
 async function encodeBase64(fileStore: FileStore, image: DecodedImage, maxEdge: number) {

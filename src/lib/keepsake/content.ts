@@ -21,7 +21,7 @@ export interface Figure {
   detail?: string;
 }
 
-/** What a keepsake says, independent of its template and format. */
+/** The text and drawings of a keepsake, independent of its template and format. */
 export interface KeepsakeContent {
   overline?: string;
   title: string;

@@ -59,7 +59,7 @@ export function createAppLock({
   let openSheetCount = 0;
   let exemptionStartTime: number | null = null;
   // Closing the prompt makes the app active, so prompting on every activation would loop.
-  let isPromptDue = false;
+  let isPromptPending = false;
 
   async function runSystemSheet<Result>(openSheet: () => Promise<Result>): Promise<Result> {
     openSheetCount += 1;
@@ -89,12 +89,12 @@ export function createAppLock({
   function lockApp() {
     if (!isLockEnabled(store.getState())) return;
     store.setState({ status: 'locked', lastResult: null });
-    isPromptDue = true;
+    isPromptPending = true;
   }
 
-  function showDuePrompt() {
-    if (!isPromptDue || !isActive) return;
-    isPromptDue = false;
+  function showPendingPrompt() {
+    if (!isPromptPending || !isActive) return;
+    isPromptPending = false;
     void requestUnlock();
   }
 
@@ -106,7 +106,7 @@ export function createAppLock({
   function handleForeground() {
     if (exemptionStartTime !== null && hasExemptionExpired(exemptionStartTime)) lockApp();
     exemptionStartTime = null;
-    showDuePrompt();
+    showPendingPrompt();
   }
 
   return {
@@ -117,8 +117,8 @@ export function createAppLock({
     async load() {
       const isEnabled = await hasLockMarker(fileStore);
       store.setState({ status: isEnabled ? 'locked' : 'disabled' });
-      isPromptDue = isEnabled;
-      showDuePrompt();
+      isPromptPending = isEnabled;
+      showPendingPrompt();
     },
 
     async setEnabled(isEnabled) {

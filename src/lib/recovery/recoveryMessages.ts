@@ -24,7 +24,7 @@ export function describePhotoExport(
   return failedCount === 0 ? `${summary}.` : `${summary}, ${failedCount} couldn’t be ${verb}.`;
 }
 
-/** One sentence for each thing that a repair could not bring back as it was. */
+/** One sentence for each kind of data that a repair did not recover intact. */
 export function listRepairNotes(report: RepairReport): string[] {
   const { lostEntryCount, adoptedPhotoCount, missingPhotoCount, placeholderPregnancyCount } =
     report;

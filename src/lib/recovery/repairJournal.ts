@@ -45,7 +45,7 @@ function countLostEntries({ writer, invalidKeys }: RebuiltStore): number {
 }
 
 /**
- * The second half of a repair: makes the records and the photo files agree, gives every entry a
+ * The second half of a repair: reconciles the records with the photo files, gives every entry a
  * pregnancy, and then removes the recovery marker.
  */
 export async function completeRepair(

@@ -19,7 +19,7 @@ async function readReminderState({ database, services }: AppContext) {
   };
 }
 
-/** Returns the function that brings the device's reminders in line with the stored data. */
+/** Returns the function that synchronizes the device's reminders with the stored data. */
 export function createReminderSync(context: AppContext): () => Promise<void> {
   const { reminders } = context.services;
   return createStateSync(

@@ -26,7 +26,7 @@ function listRecordPhotos(record: DataRecord): Photo[] {
   return record.kind === 'draft' ? record.data.addedPhotos : [];
 }
 
-/** Keeps the key-value store and the replica files in step. Calls must not overlap. */
+/** Keeps the key-value store and the replica files consistent. Calls must not overlap. */
 export function createRecordWriter(
   { keyValueStore, fileStore }: StorageServices,
   loaded: LoadedRecords,

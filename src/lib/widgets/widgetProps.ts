@@ -13,7 +13,7 @@ import { formatCount } from '../text';
 
 export type WidgetData = Pick<StoredData, 'pregnancyList' | 'settings' | 'entitlement'>;
 
-/** Says nothing about a pregnancy and invites nothing. The plum would read as a size. */
+/** Has no pregnancy data and no call to action. The plum drawing would imply a size. */
 export const NEUTRAL_WIDGET_PROPS: WidgetProps = {
   kind: 'neutral',
   title: 'Plumlet',

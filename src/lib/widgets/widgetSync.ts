@@ -3,7 +3,7 @@ import { getToday } from '../dates/calendarDate';
 import { createStateSync } from '../stateSync';
 import { buildWidgetTimeline } from './widgetTimeline';
 
-/** Returns the function that brings the widgets in line with the stored data. */
+/** Returns the function that synchronizes the widgets with the stored data. */
 export function createWidgetSync({ database, services }: AppContext): () => Promise<void> {
   return createStateSync(
     () => buildWidgetTimeline(database.getData(), getToday()),
