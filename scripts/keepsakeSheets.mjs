@@ -1,15 +1,13 @@
 // Exports keepsakes through the app's Share button and joins the files into contact sheets.
 // Each template gets a sheet with a column for each case and a row for each format.
 // Usage: npm run keepsakes:sheets -- [sheetName ...] [--url DEV_SERVER_URL]
-import { chromium } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 
 import { openApp, pressControls } from '../e2e/support/actions.mjs';
 import { downloadKeepsake, selectPhotos } from '../e2e/support/keepsakes.mjs';
-import { LAUNCH_OPTIONS } from './preview/chromium.mjs';
-import { buildAndServePreview } from './preview/server.mjs';
+import { launchPreviewBrowser } from './preview/browser.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots/keepsakes';
 const TEMPLATE_NAMES = ['Scrapbook', 'Garden', 'Night sky'];
@@ -42,17 +40,9 @@ const CASES_BY_SHEET = {
 };
 
 /** Returns the path of each exported file, by template and then by format. */
-async function exportCase(browser, baseURL, caseName, { url, photoIndexes }) {
-  const viewport = { width: 390, height: 844 };
-  const page = await browser.newPage({
-    baseURL,
-    locale: 'en-US',
-    viewport,
-    reducedMotion: 'reduce',
-  });
+async function exportCase(browser, caseName, { url, photoIndexes }) {
+  const page = await browser.openPage({ reducedMotion: 'reduce' });
   page.setDefaultTimeout(120_000);
-  // A dev server would otherwise reload the page when a file changes.
-  await page.routeWebSocket(/./, () => {});
   await openApp(page, url);
   if (photoIndexes) await selectPhotos(page, photoIndexes);
 
@@ -68,7 +58,7 @@ async function exportCase(browser, baseURL, caseName, { url, photoIndexes }) {
       pathsByTemplate[templateName].push(path);
     }
   }
-  await page.close();
+  await page.context().close();
   return pathsByTemplate;
 }
 
@@ -99,14 +89,13 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { url: { type: 'string' } },
 });
-const server = values.url ? null : await buildAndServePreview();
-const browser = await chromium.launch(LAUNCH_OPTIONS);
+const browser = await launchPreviewBrowser(values.url);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 for (const sheetName of positionals.length > 0 ? positionals : Object.keys(CASES_BY_SHEET)) {
   const exportedCases = await Promise.all(
     CASES_BY_SHEET[sheetName].map((sheetCase, index) =>
-      exportCase(browser, values.url ?? server.url, `${sheetName}-${index}`, sheetCase),
+      exportCase(browser, `${sheetName}-${index}`, sheetCase),
     ),
   );
   for (const templateName of TEMPLATE_NAMES) {
@@ -117,4 +106,3 @@ for (const sheetName of positionals.length > 0 ? positionals : Object.keys(CASES
   }
 }
 await browser.close();
-server?.close();

@@ -1,6 +1,5 @@
 // Captures each screen state at both phone sizes, light and dark, into one image a state.
 // Usage: npm run screenshots -- [namePrefix ...] [--url DEV_SERVER_URL]
-import { chromium } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
@@ -8,22 +7,15 @@ import sharp from 'sharp';
 import { waitForRendering } from '../e2e/support/actions.mjs';
 import { collectPageProblems, findAccessibilityProblems } from '../e2e/support/audit.mjs';
 import { openScreenState, SCREEN_STATES } from '../e2e/support/screenStates.mjs';
-import { LAUNCH_OPTIONS } from './preview/chromium.mjs';
-import { buildAndServePreview } from './preview/server.mjs';
+import { launchPreviewBrowser, PHONE_VIEWPORT } from './preview/browser.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
 const COLOR_SCHEMES = ['light', 'dark'];
 
-async function captureState(browser, baseURL, state) {
-  const context = await browser.newContext({ baseURL, locale: 'en-US', viewport: VIEWPORTS[0] });
-  const page = await context.newPage();
-  // A dev server would otherwise reload the page when a file changes.
-  await page.routeWebSocket(/./, () => {});
-  const problems = collectPageProblems(page, baseURL);
+async function captureState(browser, state) {
+  const page = await browser.openPage();
+  const problems = collectPageProblems(page, browser.baseURL);
   await openScreenState(page, state).catch((error) => problems.push(error.message));
 
   const images = [];
@@ -36,7 +28,7 @@ async function captureState(browser, baseURL, state) {
     }
   }
   problems.push(...(await findAccessibilityProblems(page)));
-  await context.close();
+  await page.context().close();
 
   const join = { across: images.length, shim: 8, background: '#8A8172', valign: 'top' };
   await sharp(images, { join }).toFile(`${OUTPUT_DIRECTORY}/${state.name}.png`);
@@ -48,14 +40,12 @@ const { values, positionals } = parseArgs({
   options: { url: { type: 'string' } },
 });
 const namePrefixes = positionals.length > 0 ? positionals : [''];
-const server = values.url ? null : await buildAndServePreview();
-const browser = await chromium.launch(LAUNCH_OPTIONS);
+const browser = await launchPreviewBrowser(values.url);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 for (const state of SCREEN_STATES) {
   if (!namePrefixes.some((prefix) => state.name.startsWith(prefix))) continue;
-  const problems = await captureState(browser, values.url ?? server.url, state);
+  const problems = await captureState(browser, state);
   console.log([`${OUTPUT_DIRECTORY}/${state.name}.png`, ...problems].join('\n  '));
 }
 await browser.close();
-server?.close();

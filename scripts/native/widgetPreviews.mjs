@@ -1,13 +1,11 @@
 // Captures the images for Android's widget picker from the app's Widgets screen.
 // Usage: node scripts/native/widgetPreviews.mjs [--url DEV_SERVER_URL]
-import { chromium } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 
 import { openApp, waitForRendering } from '../../e2e/support/actions.mjs';
-import { LAUNCH_OPTIONS } from '../preview/chromium.mjs';
-import { buildAndServePreview } from '../preview/server.mjs';
+import { launchPreviewBrowser } from '../preview/browser.mjs';
 
 const OUTPUT_DIRECTORY = 'assets/widgets';
 const PREVIEW_SELECTOR = '[aria-label^="Preview of"]';
@@ -18,14 +16,8 @@ const ISOLATION_STYLE = `
 `;
 
 const { values } = parseArgs({ options: { url: { type: 'string' } } });
-const server = values.url ? null : await buildAndServePreview();
-const browser = await chromium.launch(LAUNCH_OPTIONS);
-const page = await browser.newPage({
-  baseURL: values.url ?? server.url,
-  locale: 'en-US',
-  viewport: { width: 390, height: 844 },
-  deviceScaleFactor: 3,
-});
+const browser = await launchPreviewBrowser(values.url);
+const page = await browser.openPage({ deviceScaleFactor: 3 });
 await openApp(page, '/widgets?scenario=emptyJournal');
 await waitForRendering(page);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -37,4 +29,3 @@ for (const family of ['small', 'medium']) {
   await sharp(image).png({ palette: true }).toFile(`${OUTPUT_DIRECTORY}/${family}.png`);
 }
 await browser.close();
-server?.close();
