@@ -1,4 +1,3 @@
-/* global self, indexedDB, Response, URL */
 // Serves the stand-in file store at /files/, so a stored file has a stable URI, as on a phone.
 
 function resolveRequest(request) {
