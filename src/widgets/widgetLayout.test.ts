@@ -20,7 +20,7 @@ describe('calculateWidgetLayout', () => {
     expect(layout).toMatchObject({ textWidth: 200, progressWidth: 100 });
   });
 
-  it('leaves out the details when they do not fit the height', () => {
+  it('omits the details when they do not fit the height', () => {
     const { lines } = calculateWidgetLayout(PROPS, 'medium', { width: 400, height: 110 });
     expect(lines.map(({ colorName }) => colorName)).toEqual(['title', 'caption']);
   });

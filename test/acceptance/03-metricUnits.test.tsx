@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton, pressControl } from '../support/app';
-import { createPregnancyContext } from '../support/builders';
+import { launchWithPregnancy, pressButton, pressControl } from '../support/app';
 
 describe('Acceptance check 3: switching the units to metric', () => {
   it.each([
@@ -10,7 +9,7 @@ describe('Acceptance check 3: switching the units to metric', () => {
   ])(
     'converts the $measurement from $imperialText to $metricText',
     async ({ imperialText, metricText }) => {
-      await launchApp((await createPregnancyContext()).services);
+      await launchWithPregnancy();
       expect(screen.getByText(imperialText)).toBeOnTheScreen();
 
       await pressButton('Settings');

@@ -38,12 +38,12 @@ describe('Acceptance check 12: airplane mode', () => {
     expect(globalThis.fetch).not.toHaveBeenCalled();
   });
 
-  it('the paywall says that the phone is offline', async () => {
+  it('the paywall reports that the phone is offline', async () => {
     await launchApp(services, '/paywall');
     expect(await screen.findByText("You're offline, try again later")).toBeOnTheScreen();
   });
 
-  it('a purchase says so when the connection is lost after the price has loaded', async () => {
+  it('a purchase reports a connection that is lost after the price has loaded', async () => {
     services.billing.account.behavior = 'purchased';
     await launchApp(services, '/paywall');
     services.billing.account.behavior = 'offline';

@@ -6,6 +6,8 @@ import { calculatePhotoByteLimit } from '@/lib/book/photoByteLimit';
 import { getPhotoUri } from '@/lib/storage/paths';
 
 import { addEntry, buildEntry, createPregnancyContext } from '../support/builders';
+import { recordBitmapEvents } from '../support/images';
+import { listCacheDirectory } from '../support/storage';
 import { buildBookOptions, buildPhotos } from './support';
 
 const ASSET_URI = 'file:///bundle/asset';
@@ -35,10 +37,6 @@ async function readPrintedHtml() {
   return services.fileStore.readText((await runJob()).uri);
 }
 
-function listCacheFileNames() {
-  return services.fileStore.listFileNames(services.fileStore.cacheDirectory);
-}
-
 function getFirstPhotoUri() {
   return getPhotoUri(services.fileStore, entry.photos[0].fileName);
 }
@@ -46,7 +44,7 @@ function getFirstPhotoUri() {
 describe('createBook', () => {
   it('leaves only the PDF in the cache', async () => {
     await runJob();
-    expect(await listCacheFileNames()).toEqual(['exports/Pip-Journal.pdf']);
+    expect(await listCacheDirectory(services)).toEqual(['exports/Pip-Journal.pdf']);
   });
 
   it('inlines each photo', async () => {
@@ -63,12 +61,7 @@ describe('createBook', () => {
   });
 
   it('releases each photo before it decodes the next', async () => {
-    const events = [];
-    const { decodeImage } = services.imageProcessor;
-    services.imageProcessor.decodeImage = async (uri) => {
-      events.push('decode');
-      return { ...(await decodeImage(uri)), release: () => events.push('release') };
-    };
+    const events = recordBitmapEvents(services);
     await runJob();
     expect(events).toEqual(['decode', 'release', 'decode', 'release']);
   });
@@ -100,7 +93,7 @@ describe('createBook', () => {
       return services.fileStore.writeCacheFile(html);
     });
     await runJob();
-    expect(await listCacheFileNames()).toEqual([]);
+    expect(await listCacheDirectory(services)).toEqual([]);
   });
 });
 

@@ -37,14 +37,14 @@ const journalArbitrary = fc
   );
 
 /** The blocks of each journal page. */
-function layOutEntries(entries) {
+function layoutEntries(entries) {
   return buildPages(buildBookOptions({ entries }))
     .filter(({ type }) => type === 'journal')
     .map(({ blocks }) => blocks);
 }
 
 function listBlockTypes(entries) {
-  return layOutEntries(entries).map((blocks) => blocks.map(({ type }) => type));
+  return layoutEntries(entries).map((blocks) => blocks.map(({ type }) => type));
 }
 
 function assertForEachJournal(assertion) {
@@ -54,7 +54,7 @@ function assertForEachJournal(assertion) {
 describe('pagination', () => {
   it('places every character once, in order', () => {
     assertForEachJournal((entries) => {
-      const texts = layOutEntries(entries)
+      const texts = layoutEntries(entries)
         .flat()
         .map(({ text = '' }) => text);
       expect(texts.join('')).toBe(entries.map(({ body }) => body).join(''));
@@ -63,7 +63,7 @@ describe('pagination', () => {
 
   it('places every photo once, in order', () => {
     assertForEachJournal((entries) => {
-      const sizedPhotos = layOutEntries(entries)
+      const sizedPhotos = layoutEntries(entries)
         .flat()
         .flatMap(({ rows = [] }) => rows.flat());
       expect(sizedPhotos.map(({ photo }) => photo)).toEqual(
@@ -74,7 +74,7 @@ describe('pagination', () => {
 
   it('keeps the blocks and their gaps within the content height of Letter paper', () => {
     assertForEachJournal((entries) => {
-      for (const blocks of layOutEntries(entries)) {
+      for (const blocks of layoutEntries(entries)) {
         const blockHeight = blocks.reduce((sum, { height }) => sum + height, 0);
         expect(blockHeight + (blocks.length - 1) * 30).toBeLessThanOrEqual(913);
       }
@@ -97,7 +97,7 @@ describe('pagination', () => {
   });
 
   it('enlarges the week’s drawing on a page with little text and no photo', () => {
-    expect(layOutEntries([buildEntry()])[0][0].variant).toBe('featured');
+    expect(layoutEntries([buildEntry()])[0][0].variant).toBe('featured');
   });
 });
 

@@ -18,7 +18,7 @@ describe('the book of a continuing pregnancy', () => {
     expect(listPageTexts()).toHaveLength(5);
   });
 
-  it('says that week 1 compares the egg cell', () => {
+  it('states that week 1 compares the egg cell', () => {
     expect(listPageTexts()[1]).toContain('Week 1 the egg cell:');
   });
 

@@ -1,13 +1,8 @@
-import { updateSettings } from '@/lib/settings/updateSettings';
-
-import { enterText, launchApp, pressButton, pressControl } from '../support/app';
-import { createPregnancyContext } from '../support/builders';
+import { enterText, launchWithPregnancy, pressButton, pressControl } from '../support/app';
 
 async function launchWithSettings(settings, initialUrl) {
-  const context = await createPregnancyContext();
-  await updateSettings(context, settings);
-  await launchApp(context.services, initialUrl);
-  return context.services.analytics;
+  const { services } = await launchWithPregnancy(initialUrl, { settings });
+  return services.analytics;
 }
 
 async function writeEntry() {

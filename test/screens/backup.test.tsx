@@ -45,7 +45,7 @@ describe('Create backup', () => {
     expect(source.services.sharing.shareFile).not.toHaveBeenCalled();
   });
 
-  it('names a full disk', async () => {
+  it('reports a full disk', async () => {
     jest.spyOn(source.services.fileStore, 'appendBytes').mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Create backup');
     expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
@@ -60,7 +60,7 @@ describe('Restore from Welcome', () => {
     await launchApp(services);
   });
 
-  it('says what the backup holds before it changes anything', async () => {
+  it('lists the contents of the backup before it changes anything', async () => {
     await chooseFile(services, await createBackupBytes(source));
     expect(await screen.findByText('Our first')).toBeOnTheScreen();
     expect(services.keyValueStore.values.has('plumlet.pregnancyList')).toBe(false);
@@ -72,7 +72,7 @@ describe('Restore from Welcome', () => {
     expect(await screen.findByText('1 entry added, 2 photos restored.')).toBeOnTheScreen();
   });
 
-  it('names the cause when the file is not a backup', async () => {
+  it('reports the cause when the file is not a backup', async () => {
     await chooseFile(services, '{}');
     expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t a Plumlet backup/);
   });

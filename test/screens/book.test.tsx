@@ -91,7 +91,7 @@ describe('the book screen of a journal with one entry', () => {
     expect(screen.getByRole('button', { name: 'Make my book' })).toBeEnabled();
   });
 
-  it('explains a full disk', async () => {
+  it('reports a full disk', async () => {
     services.printer.printToFile.mockRejectedValueOnce(new Error('ENOSPC'));
     await launchApp(services, '/book');
     await pressButton('Make my book');

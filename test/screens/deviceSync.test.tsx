@@ -15,8 +15,10 @@ let reminders;
 let widgets;
 
 async function launchWithRemindersOn(pregnancyOptions) {
-  const seeded = await createPregnancyContext(pregnancyOptions);
-  await updateSettings(seeded, { remindersOn: true });
+  const seeded = await createPregnancyContext({
+    ...pregnancyOptions,
+    settings: { remindersOn: true },
+  });
   ({ reminders, widgets } = seeded.services);
   pregnancyId = seeded.pregnancyId;
   reminders.currentPermission = 'granted';

@@ -3,12 +3,19 @@ import { router } from 'expo-router';
 
 import { updatePregnancy } from '@/lib/pregnancy/savePregnancy';
 
-import { enterText, launchApp, pressButton, relaunchApp, setAppState } from '../support/app';
+import {
+  enterText,
+  launchApp,
+  launchWithPregnancy,
+  pressButton,
+  relaunchApp,
+  setAppState,
+} from '../support/app';
 import { addEntry, createPregnancyContext, loadContext } from '../support/builders';
 import { setCurrentTime } from '../support/clock';
 
 async function openNewEntry() {
-  const context = await launchApp((await createPregnancyContext()).services);
+  const context = await launchWithPregnancy();
   await pressButton('Write entry');
   return context;
 }
@@ -92,7 +99,7 @@ describe('on a full disk', () => {
     await pressButton('Save entry');
   });
 
-  it('names the cause', () => {
+  it('reports the cause', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/wasn’t saved.*out of storage/);
   });
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPhotoUri } from '@/lib/storage/paths';
-
 import { enterText, launchApp, pressButton } from '../support/app';
 import { addEntry, createPregnancyContext, loadContext } from '../support/builders';
-import { createPickedPhoto } from '../support/images';
+import { createPickedPhoto, mockPickerSelection } from '../support/images';
+import { listPhotoDirectory } from '../support/storage';
 
 async function openEditor(photoCount = 0) {
   const context = await createPregnancyContext();
@@ -13,14 +12,10 @@ async function openEditor(photoCount = 0) {
 }
 
 async function pickPhotos(services, optionsList) {
-  services.photoPicker.pickPhotos.mockResolvedValue(
-    await Promise.all(optionsList.map((options) => createPickedPhoto(services, options))),
-  );
+  await mockPickerSelection(services, optionsList);
   await pressButton('Add photos');
   await screen.findByRole('button', { name: 'Save entry', disabled: false });
 }
-
-const listPhotoFiles = ({ fileStore }) => fileStore.listFileNames(getPhotoUri(fileStore));
 
 it('limits the selection to the remaining count', async () => {
   const { services } = await openEditor(3);
@@ -36,11 +31,19 @@ it('reports a photo past the limit of ten', async () => {
   );
 });
 
-it('adds the other photos when one cannot be read', async () => {
-  const { services } = await openEditor();
-  await pickPhotos(services, [{ bytes: 'not an image' }, {}]);
-  expect(screen.getByRole('alert')).toHaveTextContent(/^Photo 1 of 2 wasn’t added/);
-  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+describe('a selection with an unreadable photo', () => {
+  beforeEach(async () => {
+    const { services } = await openEditor();
+    await pickPhotos(services, [{ bytes: 'not an image' }, {}]);
+  });
+
+  it('reports that photo', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Photo 1 of 2 wasn’t added/);
+  });
+
+  it('adds the other photo', () => {
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+  });
 });
 
 it('stores the draft before the picker opens', async () => {
@@ -80,15 +83,15 @@ it('deletes a removed photo on save', async () => {
   const { services } = await openEditor(2);
   await pressButton('Remove photo 1');
   await pressButton('Save entry');
-  expect(await listPhotoFiles(services)).toHaveLength(1);
+  expect(await listPhotoDirectory(services)).toHaveLength(1);
 });
 
 it('keeps exactly the saved photos when the changes are discarded', async () => {
   const { services } = await openEditor(2);
-  const expectedFileNames = await listPhotoFiles(services);
+  const expectedFileNames = await listPhotoDirectory(services);
   await pressButton('Remove photo 1');
   await pickPhotos(services, [{}]);
   await pressButton('Back');
   await pressButton('Discard changes');
-  expect(await listPhotoFiles(services)).toEqual(expectedFileNames);
+  expect(await listPhotoDirectory(services)).toEqual(expectedFileNames);
 });

@@ -3,15 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   enterText,
   flushAsyncWork,
-  launchApp,
+  launchWithPregnancy,
   pressButton,
   pressControl,
   relaunchApp,
 } from '../support/app';
-import { createPregnancyContext } from '../support/builders';
 import { buildCaptureOptions, createJpeg, mockPickerSelection } from '../support/images';
-import { listCacheFileNames, listPhotoCounts } from '../support/importPhotos';
-import { getEntries } from '../support/storage';
+import { listPhotoCounts } from '../support/importPhotos';
+import { getEntries, listCacheDirectory } from '../support/storage';
 
 const DATED_PHOTOS = ['2026-11-05', '2026-11-06', '2026-11-07'].map((date) =>
   buildCaptureOptions(date),
@@ -19,7 +18,7 @@ const DATED_PHOTOS = ['2026-11-05', '2026-11-06', '2026-11-07'].map((date) =>
 
 let context;
 beforeEach(async () => {
-  context = await launchApp((await createPregnancyContext()).services, '/import');
+  context = await launchWithPregnancy('/import');
 });
 
 async function importSelection(optionsList, buttonName = 'Choose photos') {
@@ -44,8 +43,11 @@ describe('a picker that rejects', () => {
     await pressButton('Choose photos');
   });
 
-  it('shows an error and creates no entry', () => {
+  it('shows an error', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Your photos couldn’t be opened/);
+  });
+
+  it('creates no entry', () => {
     expect(getEntries(context)).toEqual([]);
   });
 
@@ -83,7 +85,7 @@ describe('a running import', () => {
     await pressButton('Stop and leave');
     resumeSecondPhoto();
 
-    await waitFor(async () => expect(await listCacheFileNames(context)).toEqual([]));
+    await waitFor(async () => expect(await listCacheDirectory(context.services)).toEqual([]));
     expect(listPhotoCounts(context)).toEqual([['2026-11-05', 1]]);
   });
 });
@@ -98,8 +100,11 @@ describe('a disk that becomes full', () => {
     await importSelection(DATED_PHOTOS);
   });
 
-  it('stops the import with an error and keeps the earlier photo', () => {
+  it('stops the import with an error', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Your phone is out of storage/);
+  });
+
+  it('keeps the earlier photo', () => {
     expect(listPhotoCounts(context)).toEqual([['2026-11-05', 1]]);
   });
 

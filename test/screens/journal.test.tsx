@@ -30,7 +30,7 @@ it('searches without regard to case and accents', async () => {
   expect(listTitles()).toEqual(['Café day']);
 });
 
-it('says when a search finds nothing', async () => {
+it('shows an empty state for a search without results', async () => {
   await pressButton('Search');
   await enterText('Search your journal', 'pickles');
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();

@@ -109,21 +109,21 @@ describe('the capture', () => {
 });
 
 describe('a failure message', () => {
-  it('names a missing photo file', async () => {
+  it('reports a missing photo file', async () => {
     services.fileStore.files.delete(photoUri);
     await pressButton('Share');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(MISSING_FILE_MESSAGE);
   });
 
-  it('names a damaged photo file', async () => {
+  it('reports a corrupt photo file', async () => {
     await services.fileStore.writeText(photoUri, 'Not an image');
     await pressButton('Share');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/^Photo 1 couldn’t be opened/);
   });
 
-  it('names a full disk', async () => {
+  it('reports a full disk', async () => {
     services.photoLibrary.saveImage.mockRejectedValue(new Error('ENOSPC'));
     await exportWithButton('Save');
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton } from '../support/app';
-import { createPregnancyContext } from '../support/builders';
+import { launchWithPregnancy, pressButton } from '../support/app';
 
 it.each([
   '/unknown',
@@ -10,14 +9,14 @@ it.each([
   '/pregnancies/unknown',
   '/setup?pregnancyId=unknown',
 ])('%s offers a way back to This Week', async (url) => {
-  await launchApp((await createPregnancyContext()).services, url);
+  await launchWithPregnancy(url);
   await pressButton('Go back');
   expect(screen.getByText('a lemon')).toBeOnTheScreen();
 });
 
 it('offers a way back to This Week after a rendering error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { services } = await launchApp((await createPregnancyContext()).services);
+  const { services } = await launchWithPregnancy();
   services.device.createId = () => {
     throw new Error('Injected failure');
   };

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, pressButton, pressControl, relaunchApp } from '../support/app';
-import { createPregnancyContext } from '../support/builders';
+import {
+  enterText,
+  launchWithPregnancy,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from '../support/app';
 import { setCurrentTime } from '../support/clock';
 
 let services;
@@ -14,7 +19,7 @@ async function chooseOutcome(choice, confirmation) {
 
 beforeEach(async () => {
   setCurrentTime('2027-06-12T12:00:00');
-  ({ services } = await launchApp((await createPregnancyContext()).services));
+  ({ services } = await launchWithPregnancy());
 });
 
 describe.each([

@@ -75,7 +75,7 @@ describe('Buy', () => {
     ['pending', /waiting for approval/],
     ['offline', OFFLINE_MESSAGE],
     ['unavailable', /Purchases are unavailable/],
-  ])('leaves Pro locked and says why for the result %s', async (behavior, expectedMessage) => {
+  ])('leaves Pro locked and explains the result %s', async (behavior, expectedMessage) => {
     const { billing, database } = await openPaywall();
     billing.account.behavior = behavior;
     await pressButton('Buy for $4.99');
@@ -94,7 +94,7 @@ describe('Buy', () => {
     expect(screen.queryByText(/waiting for approval/)).toBeNull();
   });
 
-  it('says when Pro was already owned', async () => {
+  it('reports that Pro was already owned', async () => {
     const { billing } = await openPaywall();
     billing.account.ownsPro = true;
     await pressButton('Buy for $4.99');

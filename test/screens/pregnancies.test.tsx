@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPhotoUri } from '@/lib/storage/paths';
-
 import { launchApp, pressButton } from '../support/app';
 import { addEntry, addPregnancy, createPregnancyContext } from '../support/builders';
+import { listPhotoDirectory } from '../support/storage';
 
 async function openPregnancies() {
   const context = await createPregnancyContext();
@@ -38,10 +37,10 @@ it.each([
 ])(
   'the second confirmation answered with "%s" leaves %i photo files',
   async (answer, expectedCount) => {
-    const { fileStore } = (await openPregnancies()).services;
+    const { services } = await openPregnancies();
     await pressButton('Delete');
     await pressButton('Delete pregnancy');
     await pressButton(answer);
-    expect(await fileStore.listFileNames(getPhotoUri(fileStore))).toHaveLength(expectedCount);
+    expect(await listPhotoDirectory(services)).toHaveLength(expectedCount);
   },
 );

@@ -24,21 +24,28 @@ const readSharedFile = () =>
   services.fileStore.readFile(services.sharing.shareFile.mock.lastCall[0]);
 
 describe('with an emptied store', () => {
-  it('shows Recovery and changes nothing', async () => {
-    const snapshot = snapshotStorage(services);
+  it('shows Recovery', async () => {
     await launchApp(services, '/journal');
+
     expect(screen.getByText('2 photos are safe')).toBeOnTheScreen();
+  });
+
+  it('writes nothing at launch', async () => {
+    const snapshot = snapshotStorage(services);
+
+    await launchApp(services, '/journal');
+
     expect(snapshotStorage(services)).toEqual(snapshot);
   });
 
-  it('says so when trying again does not help', async () => {
+  it('reports a retry that fails', async () => {
     await launchApp(services);
     await pressButton('Try again');
     expect(screen.getByText('Your journal still didn’t open.')).toBeOnTheScreen();
   });
 });
 
-it('opens the app when trying again succeeds', async () => {
+it('opens the app when a retry succeeds', async () => {
   ({ services } = await createPregnancyContext());
   jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('EIO'));
   await launchApp(services);
@@ -54,22 +61,28 @@ it('offers neither repair nor restore for data of a newer version', async () => 
 });
 
 describe('Repair journal', () => {
-  it('shows its report and then opens the app', async () => {
+  it('shows its report', async () => {
     await launchApp(services);
     await pressButton('Repair journal');
     expect(screen.getByText('Every entry and photo came back.')).toBeOnTheScreen();
+  });
+
+  it('opens the app after its report', async () => {
+    await launchApp(services);
+    await pressButton('Repair journal');
+
     await pressButton('Open my journal');
     expect(screen.getByRole('heading', { name: 'Week 14 · 14w 2d' })).toBeOnTheScreen();
   });
 
-  it('says what it could not read', async () => {
+  it('reports an unreadable entry', async () => {
     corruptEveryCopy(services, getEntryKey(entry));
     await launchApp(services);
     await pressButton('Repair journal');
     expect(await screen.findByText('1 entry couldn’t be read.')).toBeOnTheScreen();
   });
 
-  it('names a full disk', async () => {
+  it('reports a full disk', async () => {
     jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
     await launchApp(services);
     await pressButton('Repair journal');

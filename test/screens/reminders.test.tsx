@@ -1,7 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { updateSettings } from '@/lib/settings/updateSettings';
-
 import {
   enterText,
   flushAsyncWork,
@@ -15,16 +13,18 @@ import { createPregnancyContext } from '../support/builders';
 
 const OFFER_TITLE = 'Never miss a week';
 
-async function launchWithPregnancy(initialUrl, { settings = {}, reminders = {}, lmpDate } = {}) {
-  const context = await createPregnancyContext({ lmpDate });
-  await updateSettings(context, settings);
+async function launchWithReminderState(
+  initialUrl,
+  { settings = {}, reminders = {}, lmpDate } = {},
+) {
+  const context = await createPregnancyContext({ lmpDate, settings });
   Object.assign(context.services.reminders, reminders);
   await launchApp(context.services, initialUrl);
   return context.services;
 }
 
 function launchWithRemindersOn(initialUrl, currentPermission = 'granted') {
-  return launchWithPregnancy(initialUrl, {
+  return launchWithReminderState(initialUrl, {
     settings: { remindersOn: true },
     reminders: { currentPermission },
   });
@@ -32,37 +32,37 @@ function launchWithRemindersOn(initialUrl, currentPermission = 'granted') {
 
 describe('the offer on This Week', () => {
   it('does not ask for permission by itself', async () => {
-    const { reminders } = await launchWithPregnancy('/');
+    const { reminders } = await launchWithReminderState('/');
     expect(reminders.currentPermission).toBe('undetermined');
   });
 
   it('schedules reminders when accepted', async () => {
-    const { reminders } = await launchWithPregnancy('/');
+    const { reminders } = await launchWithReminderState('/');
     await pressButton('Remind me');
     await waitFor(() => expect(reminders.scheduled).toHaveLength(26));
   });
 
   it('confirms the day and the time', async () => {
-    await launchWithPregnancy('/');
+    await launchWithReminderState('/');
     await pressButton('Remind me');
     expect(screen.getByText(/See you every Thursday at 9:00 AM/)).toBeOnTheScreen();
   });
 
   it('links to the system settings after a refusal', async () => {
-    await launchWithPregnancy('/', { reminders: { promptResult: 'denied' } });
+    await launchWithReminderState('/', { reminders: { promptResult: 'denied' } });
     await pressButton('Remind me');
     expect(screen.getByRole('button', { name: 'Enable in system settings' })).toBeOnTheScreen();
   });
 
   it.each(['Remind me', 'No thanks'])('does not return after "%s" and a restart', async (label) => {
-    const services = await launchWithPregnancy('/');
+    const services = await launchWithReminderState('/');
     await pressButton(label);
     await relaunchApp(services);
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
   it('is absent after the due date', async () => {
-    await launchWithPregnancy('/', { lmpDate: '2026-04-01' });
+    await launchWithReminderState('/', { lmpDate: '2026-04-01' });
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 });

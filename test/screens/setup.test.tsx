@@ -82,7 +82,7 @@ it.each(['America/Los_Angeles', 'Asia/Tokyo'])(
   },
 );
 
-it('says how many entries change week before the dates are saved', async () => {
+it('reports how many entries change week before the dates are saved', async () => {
   const context = await createPregnancyContext();
   await addEntry(context, { date: '2027-01-07' });
   await addEntry(context, { date: '2027-01-09' });

@@ -3,13 +3,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { setActivePregnancy } from '@/lib/pregnancy/savePregnancy';
 
-import { launchApp, pressButton, setAppState } from '../support/app';
+import { launchApp, launchWithPregnancy, pressButton, setAppState } from '../support/app';
 import { createPregnancyContext } from '../support/builders';
 import { setCurrentTime, TODAY } from '../support/clock';
 
 async function launchOnDate(date = TODAY) {
   setCurrentTime(`${date}T12:00:00`);
-  return launchApp((await createPregnancyContext()).services);
+  return launchWithPregnancy();
 }
 
 it.each([
@@ -83,7 +83,7 @@ it('updates the age on foreground', async () => {
 
 it('updates the age at midnight', async () => {
   setCurrentTime(`${TODAY}T23:59:59.900`);
-  await launchApp((await createPregnancyContext()).services);
+  await launchWithPregnancy();
   setCurrentTime('2027-01-10T00:00:00');
   expect(await screen.findByRole('heading', { name: 'Week 14 · 14w 3d' })).toBeOnTheScreen();
 });

@@ -1,14 +1,15 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { createDatabase } from '@/lib/storage/database';
 import { AppProvider } from '@/providers/AppProvider';
 
+import { createPregnancyContext } from './builders';
 import { freezeDate } from './clock';
 import { createTestServices } from './createTestServices';
 
-// expo-router's test helper installs Reanimated's mock, which lacks this hook.
+// expo-router/testing-library installs Reanimated's mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -23,7 +24,12 @@ export function flushAsyncWork(delayMs = 0) {
   return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
-afterEach(() => flushAsyncWork());
+// The automatic cleanup yields to the event loop before it unmounts, so a pending timer or render
+// would update the app outside `act`. setup.ts turns it off.
+afterEach(async () => {
+  await cleanupAsync();
+  await flushAsyncWork();
+});
 
 /** Starts the whole app on `services` and returns its context. */
 export async function launchApp(services = createTestServices(), initialUrl = '/') {
@@ -43,6 +49,12 @@ export async function launchApp(services = createTestServices(), initialUrl = '/
   await act(() => context.database.load());
   await flushAsyncWork(TAB_TRANSITION_MS);
   return context;
+}
+
+/** Starts the app on a new simulated phone with one pregnancy. `options` go to `addPregnancy`. */
+export async function launchWithPregnancy(initialUrl, options) {
+  const { services } = await createPregnancyContext(options);
+  return launchApp(services, initialUrl);
 }
 
 export async function relaunchApp(services, initialUrl) {

@@ -63,12 +63,12 @@ export async function loadContext(services = createTestServices()) {
   return context;
 }
 
-/** Accepts the disclaimer, creates an active pregnancy and returns its id. */
+/** Accepts the disclaimer, applies `settings`, creates an active pregnancy and returns its id. */
 export async function addPregnancy(
   context,
-  { lmpDate = LMP_DATE, babyName = 'Pip', label = '', outcome } = {},
+  { lmpDate = LMP_DATE, babyName = 'Pip', label = '', outcome, settings } = {},
 ) {
-  await updateSettings(context, { disclaimerAccepted: true });
+  await updateSettings(context, { disclaimerAccepted: true, ...settings });
   await createPregnancy(context, {
     dateType: 'lmp',
     enteredDate: lmpDate,

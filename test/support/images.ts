@@ -43,3 +43,14 @@ export function createNoiseImage(format, formatOptions) {
 export function truncateBytes(bytes) {
   return bytes.subarray(0, Math.floor(bytes.length / 2));
 }
+
+/** Returns a list that receives `decode` and `release` for each bitmap. */
+export function recordBitmapEvents({ imageProcessor }) {
+  const { decodeImage } = imageProcessor;
+  const events = [];
+  imageProcessor.decodeImage = async (uri) => {
+    events.push('decode');
+    return { ...(await decodeImage(uri)), release: () => events.push('release') };
+  };
+  return events;
+}

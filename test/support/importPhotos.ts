@@ -14,7 +14,3 @@ export async function importPhotos(context, optionsList, importOptions) {
 export function listPhotoCounts({ database }) {
   return database.getData().entries.map(({ date, photos }) => [date, photos.length]);
 }
-
-export function listCacheFileNames({ services: { fileStore } }) {
-  return fileStore.listFileNames(fileStore.cacheDirectory);
-}

@@ -1,3 +1,4 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import { setCurrentTime, TODAY } from './clock';

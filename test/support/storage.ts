@@ -21,6 +21,20 @@ export function readPhoto({ services: { fileStore } }, photo) {
   return fileStore.files.get(getPhotoUri(fileStore, photo.fileName));
 }
 
+export function listPhotoDirectory({ fileStore }) {
+  return fileStore.listFileNames(getPhotoUri(fileStore));
+}
+
+export function listCacheDirectory({ fileStore }) {
+  return fileStore.listFileNames(fileStore.cacheDirectory);
+}
+
+/** Stores the state that an interrupted deletion of the only pregnancy leaves. */
+export function markDeletionPending({ database, pregnancyId }) {
+  const data = { pregnancies: [], activePregnancyId: null, pendingDeletionIds: [pregnancyId] };
+  return database.write((writer) => writer.putRecord({ kind: 'pregnancyList', data }));
+}
+
 export function putEntries({ database }, entries) {
   const records = entries.map((data) => ({ kind: 'entry', data }));
   return database.write((writer) => writer.putRecords(records));

@@ -11,6 +11,7 @@ import {
 import { journalArbitrary } from '../../../test/support/journalArbitrary';
 import {
   createBackupBytes,
+  markDeletionPending,
   putEntries,
   readManifest,
   restartContext,
@@ -81,7 +82,7 @@ describe('createBackup', () => {
     entry = await addEntry(context, { photoCount: 2 });
   });
 
-  it('leaves the entitlement out of the manifest', async () => {
+  it('omits the entitlement from the manifest', async () => {
     expect(Object.keys(readManifest(await createBackupBytes(context)))).toEqual([
       'format',
       'formatVersion',
@@ -93,13 +94,8 @@ describe('createBackup', () => {
     ]);
   });
 
-  it('leaves out the entries of a pregnancy whose deletion is unfinished', async () => {
-    const data = {
-      pregnancies: [],
-      activePregnancyId: null,
-      pendingDeletionIds: [context.pregnancyId],
-    };
-    await context.database.write((writer) => writer.putRecord({ kind: 'pregnancyList', data }));
+  it('omits the entries of a pregnancy whose deletion is unfinished', async () => {
+    await markDeletionPending(context);
     expect(readManifest(await createBackupBytes(context)).entries).toEqual([]);
   });
 

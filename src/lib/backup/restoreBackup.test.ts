@@ -7,6 +7,7 @@ import {
   createServicesFromSnapshot,
   getEntries,
   getEntryKey,
+  markDeletionPending,
   PREGNANCY_LIST_KEY,
   readPhoto,
   repairAndRestart,
@@ -132,12 +133,7 @@ describe('on a device with the same journal', () => {
   });
 
   it('cancels the unfinished deletion of a restored pregnancy', async () => {
-    const data = {
-      pregnancies: [],
-      activePregnancyId: null,
-      pendingDeletionIds: [source.pregnancyId],
-    };
-    await source.database.write((writer) => writer.putRecord({ kind: 'pregnancyList', data }));
+    await markDeletionPending(source);
     await restoreBackupBytes(source, bytes);
     expect(getEntries(await restartContext(source.services))).toEqual([entryB]);
   });
@@ -145,11 +141,11 @@ describe('on a device with the same journal', () => {
   it.each([
     ['missing', (fileStore, uri) => fileStore.deleteFile(uri)],
     ['empty', (fileStore, uri) => fileStore.writeText(uri, '')],
-  ])('brings back the %s photo file of an unchanged entry', async (_name, damageFile) => {
+  ])('recovers the %s photo file of an unchanged entry', async (_name, corruptFile) => {
     const { fileStore } = source.services;
     const [photo] = entryB.photos;
     const expectedBytes = readPhoto(source, photo);
-    await damageFile(fileStore, getPhotoUri(fileStore, photo.fileName));
+    await corruptFile(fileStore, getPhotoUri(fileStore, photo.fileName));
 
     await restoreBackupBytes(source, bytes);
 

@@ -1,9 +1,13 @@
 import { addEntry, addPregnancy, createPregnancyContext } from '../../../test/support/builders';
 import { FAULT_MODES, verifyUnderFaults } from '../../../test/support/faults';
 import { importPhotos, listPhotoCounts } from '../../../test/support/importPhotos';
-import { getEntries, readPhoto, restartContext } from '../../../test/support/storage';
+import {
+  getEntries,
+  listPhotoDirectory,
+  readPhoto,
+  restartContext,
+} from '../../../test/support/storage';
 import { deleteEntry } from '../journal/deleteEntry';
-import { getPhotoUri } from '../storage/paths';
 import { movePhotoToDate } from './movePhotoToDate';
 
 let context;
@@ -38,9 +42,8 @@ it('keeps a source entry that has text', async () => {
 });
 
 it('leaves one file, named for the new day', async () => {
-  const { fileStore } = context.services;
   const { id } = await movePhoto();
-  expect(await fileStore.listFileNames(getPhotoUri(fileStore))).toEqual([`2026-11-05_${id}.jpg`]);
+  expect(await listPhotoDirectory(context.services)).toEqual([`2026-11-05_${id}.jpg`]);
 });
 
 it('keeps the photo when the date is unchanged', async () => {

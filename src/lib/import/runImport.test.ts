@@ -5,16 +5,14 @@ import {
   buildCaptureOptions,
   createJpeg,
   createNoiseImage,
+  recordBitmapEvents,
   truncateBytes,
 } from '../../../test/support/images';
-import {
-  importPhotos,
-  listCacheFileNames,
-  listPhotoCounts,
-} from '../../../test/support/importPhotos';
+import { importPhotos, listPhotoCounts } from '../../../test/support/importPhotos';
 import {
   getEntries,
   getLoadFailure,
+  listCacheDirectory,
   readPhoto,
   restartContext,
 } from '../../../test/support/storage';
@@ -168,23 +166,17 @@ describe('failures', () => {
 
 describe('resources', () => {
   it('releases each bitmap before decoding the next', async () => {
-    const { imageProcessor } = context.services;
-    const { decodeImage } = imageProcessor;
-    const calls = [];
-    imageProcessor.decodeImage = async (uri) => {
-      calls.push('decode');
-      return { ...(await decodeImage(uri)), release: () => calls.push('release') };
-    };
+    const events = recordBitmapEvents(context.services);
 
     await importPhotos(context, [NOVEMBER_PHOTO, DECEMBER_PHOTO]);
 
-    expect(calls).toEqual(['decode', 'release', 'decode', 'release']);
+    expect(events).toEqual(['decode', 'release', 'decode', 'release']);
   });
 
   it('leaves no cache file for imported, duplicate and failed photos', async () => {
     const bytes = await createJpeg();
     await importPhotos(context, [{ bytes }, { bytes }, { bytes: 'Not an image' }]);
-    expect(await listCacheFileNames(context)).toEqual([]);
+    expect(await listCacheDirectory(context.services)).toEqual([]);
   });
 });
 

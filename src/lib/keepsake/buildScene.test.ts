@@ -23,7 +23,7 @@ const PAIR = [
   { date: '2026-10-08', week: 1 },
   { date: '2027-04-29', week: 30 },
 ];
-// Tells the drawings of the content from the decorations.
+// Distinguishes the drawings of the content from the decorations.
 const CONTENT_ILLUSTRATION = -1;
 
 function listContents() {

@@ -35,7 +35,7 @@ describe('a week', () => {
     expect(getKeepsakeText(WEEK_14, { babyName: '' })).toContain('of growing our little one');
   });
 
-  it('says that week 2 compares the egg cell', () => {
+  it('states that week 2 compares the egg cell', () => {
     expect(getKeepsakeText({ type: 'week', week: 2 })).toBe(
       'Week 2, where it all begins, the egg cell is the size of, a speck of paprika',
     );
@@ -62,7 +62,7 @@ describe('a trimester', () => {
     expect(getTrimesterText(2)).toContain('about the size of, a lemon');
   });
 
-  it('says that week 1 compares the egg cell', () => {
+  it('states that week 1 compares the egg cell', () => {
     expect(getTrimesterText(1)).toContain('week 1 (egg\u00a0cell) to week 13');
   });
 
@@ -97,7 +97,7 @@ describe('a comparison', () => {
     expect(getComparisonText([WEEK_8, later])).toContain(`Pip · ${expectedText}`);
   });
 
-  it('says that week 2 compares the egg cell', () => {
+  it('states that week 2 compares the egg cell', () => {
     expect(getComparisonText([{ date: '2026-10-15', week: 2 }, WEEK_8])).toContain(
       'Week 2, egg cell: a speck of paprika',
     );

@@ -1,5 +1,6 @@
 import { setCurrentTime } from '../../../test/support/clock';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { yieldToEventLoop } from '../files/chunks';
 import { createAppLock, isAppCovered } from './appLock';
 import { exemptSystemSheets } from './exemptSystemSheets';
 import { setLockMarker } from './lockMarker';
@@ -14,11 +15,10 @@ beforeEach(() => {
 const getStatus = () => appLock.store.getState().status;
 const setPromptResult = (result) => services.authentication.authenticate.mockResolvedValue(result);
 const createPendingPromise = () => new Promise(() => {});
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 async function emitAppStates(...appStates) {
   for (const appState of appStates) appLock.handleAppStateChange(appState);
-  await flushPromises();
+  await yieldToEventLoop();
 }
 
 async function startAppLock() {
@@ -139,7 +139,7 @@ describe('app state changes', () => {
     setPromptResult('cancelled');
     setCurrentTime('2027-01-09T12:05:00');
     resolvePrompt('authenticated');
-    await flushPromises();
+    await yieldToEventLoop();
     await emitAppStates('active');
 
     expect(getStatus()).toBe('unlocked');

@@ -34,13 +34,13 @@ beforeEach(async () => {
   entry = await addEntry(context, { date: '2026-12-01', photoCount: 2 });
 });
 
-it('brings back an emptied store unchanged', async () => {
+it('recovers an emptied store unchanged', async () => {
   services.keyValueStore.values.clear();
   const repaired = await repairAndRestart(services);
   expect(repaired.database.getData()).toEqual(context.database.getData());
 });
 
-it('brings back all 300 entries when one record is corrupt', async () => {
+it('recovers all 300 entries when one record is corrupt', async () => {
   const { pregnancyId } = context;
   await putEntries(
     context,

@@ -9,12 +9,14 @@ import {
   getEntries,
   getEntryKey,
   getLoadFailure,
+  listPhotoDirectory,
   PREGNANCY_LIST_KEY,
   putEntries,
   readPhoto,
   restartContext,
   snapshotStorage,
 } from '../../../test/support/storage';
+import { yieldToEventLoop } from '../files/chunks';
 import { deleteEntry } from '../journal/deleteEntry';
 import { updateSettings } from '../settings/updateSettings';
 import { createDatabase } from './database';
@@ -151,9 +153,7 @@ describe('runMaintenance', () => {
     const { fileStore } = services;
     await fileStore.writeText(getPhotoUri(fileStore, 'unreferenced.jpg'), '');
     await runMaintenance(context);
-    expect(await fileStore.listFileNames(getPhotoUri(fileStore))).toEqual([
-      entry.photos[0].fileName,
-    ]);
+    expect(await listPhotoDirectory(services)).toEqual([entry.photos[0].fileName]);
   });
 
   it('writes the missing replicas although an earlier step fails', async () => {
@@ -162,7 +162,7 @@ describe('runMaintenance', () => {
     jest.spyOn(fileStore, 'deleteDirectory').mockRejectedValue(new Error('EIO'));
 
     await expect(runMaintenance(await loadContext(services))).rejects.toThrow('EIO');
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
 
     expect(await fileStore.listFileNames(getReplicaUri(fileStore))).toHaveLength(3);
   });

@@ -36,11 +36,11 @@ describe('buildWidgetProps', () => {
     expect(props.measurementsText).toBe(expectedText);
   });
 
-  it('says once that week 3 has no measurements', () => {
+  it('states once that week 3 has no measurements', () => {
     expect(buildWidgetProps(data, '2026-10-22').measurementsText).toBe('too small to weigh');
   });
 
-  it('says that week 2 compares the egg cell', () => {
+  it('states that week 2 compares the egg cell', () => {
     expect(buildWidgetProps(data, '2026-10-15').title).toBe('Week 2 · egg cell');
   });
 
