@@ -62,3 +62,10 @@ test('the Journal keeps its position while an entry is open', async ({ page }) =
   await pressControls(page, /Bag by the door/, 'Back');
   await expect(getControl(page, /Bag by the door/)).toBeInViewport();
 });
+
+test('a double tap on Remove removes one photo', async ({ page }) => {
+  await openApp(page, '/journal?scenario=week14');
+  await pressControls(page, /The jeans have retired/, 'Edit');
+  await getControl(page, 'Remove photo 1').dblclick();
+  await expect(getVisibleText(page, '1 of 10')).toBeVisible();
+});

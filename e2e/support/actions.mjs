@@ -1,3 +1,4 @@
+const DOUBLE_TAP_INTERVAL_MS = 350;
 const CONTROL_ROLES = ['button', 'radio', 'tab', 'switch', 'checkbox'];
 
 /** The last match belongs to the topmost screen or modal. */
@@ -17,7 +18,11 @@ export async function openApp(page, url) {
 }
 
 export async function pressControls(page, ...names) {
-  for (const name of names) await getControl(page, name).click();
+  for (const [index, name] of names.entries()) {
+    // The app ignores a press that could be the second half of a double tap.
+    if (index > 0 && name !== names[index - 1]) await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    await getControl(page, name).click();
+  }
 }
 
 export function enterText(page, label, text) {
