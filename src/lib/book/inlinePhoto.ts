@@ -13,7 +13,7 @@ const JPEG_QUALITY = 0.72;
 const RETRY_SCALE = 0.9;
 
 async function encodeBase64(fileStore: FileStore, image: DecodedImage, maxEdge: number) {
-  const uri = await encodeJpeg(image, { maxEdge, quality: JPEG_QUALITY });
+  const uri = await encodeJpeg(fileStore, image, { maxEdge, quality: JPEG_QUALITY });
   try {
     return await fileStore.readBase64(uri);
   } finally {

@@ -141,7 +141,7 @@ describe('failures', () => {
         name: 'truncated.jpg',
         reason: 'Part of this photo is missing. It may not have fully downloaded.',
       },
-      { name: 'Photo 3', reason: 'This file isn’t a photo.' },
+      { name: 'Photo 3', reason: 'This file isn’t a photo that this phone can open.' },
       { status: 'imported' },
     ]);
   });

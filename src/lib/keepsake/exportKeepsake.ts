@@ -3,7 +3,7 @@ import type { Size } from '@/types/common';
 
 import { UserFacingError } from '../errors';
 import { deleteCacheFiles } from '../files/fileOperations';
-import { encodeJpeg } from '../photos/imageEncoding';
+import { encodeJpeg, encodeJpegAtSize } from '../photos/imageEncoding';
 import { getExportUri, getPhotoUri } from '../storage/paths';
 import type { FormatId } from './formats';
 import { getCoverBox } from './scene/geometry';
@@ -42,7 +42,7 @@ async function resizePhoto(
     const preset = { maxEdge: Math.max(width, height), quality: JPEG_QUALITY };
     // The export directory is emptied at launch, so an interrupted export leaves no copy.
     const resizedUri = getExportUri(fileStore, `${device.createId()}.jpg`);
-    await fileStore.moveFile(await encodeJpeg(image, preset), resizedUri);
+    await fileStore.moveFile(await encodeJpeg(fileStore, image, preset), resizedUri);
     return resizedUri;
   } finally {
     image.release();
@@ -50,10 +50,10 @@ async function resizePhoto(
 }
 
 /** A capture can differ from `size` by a pixel, because layout rounds to the screen's pixel grid. */
-async function encodeCapture({ imageProcessor }: Services, uri: string, { width, height }: Size) {
+async function encodeCapture({ fileStore, imageProcessor }: Services, uri: string, size: Size) {
   const image = await imageProcessor.decodeImage(uri);
   try {
-    return await image.encode({ width, height, format: 'jpeg', quality: JPEG_QUALITY });
+    return await encodeJpegAtSize(fileStore, image, size, JPEG_QUALITY);
   } finally {
     image.release();
   }

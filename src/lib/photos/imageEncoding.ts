@@ -1,7 +1,11 @@
+import type { FileStore } from '@/services/fileStore';
 import type { DecodedImage } from '@/services/imageProcessor';
 import type { Size } from '@/types/common';
 
-export interface JpegPreset {
+import { deleteCacheFiles, openByteSource } from '../files/fileOperations';
+import { endsWithJpegMarker } from './imageIntegrity';
+
+interface JpegPreset {
   maxEdge: number;
   quality: number;
 }
@@ -18,7 +22,24 @@ export function limitSize({ width, height }: Size, maxEdge: number): Size {
   };
 }
 
-/** Resolves to the URI of a cache file. */
-export function encodeJpeg(image: DecodedImage, { maxEdge, quality }: JpegPreset): Promise<string> {
-  return image.encode({ ...limitSize(image, maxEdge), format: 'jpeg', quality });
+/** Writes a cache file of exactly `size` and resolves to its URI. */
+export async function encodeJpegAtSize(
+  fileStore: FileStore,
+  image: DecodedImage,
+  { width, height }: Size,
+  quality: number,
+): Promise<string> {
+  const uri = await image.encode({ width, height, format: 'jpeg', quality });
+  // On a full disk, Android's encoder leaves a truncated file and reports no error.
+  if (await endsWithJpegMarker(await openByteSource(fileStore, uri))) return uri;
+  await deleteCacheFiles(fileStore, [uri]);
+  throw new Error(`ENOSPC: the encoded JPEG at uri ${uri} has no end marker`);
+}
+
+export function encodeJpeg(
+  fileStore: FileStore,
+  image: DecodedImage,
+  { maxEdge, quality }: JpegPreset,
+): Promise<string> {
+  return encodeJpegAtSize(fileStore, image, limitSize(image, maxEdge), quality);
 }

@@ -1,19 +1,11 @@
 import type { Services } from '@/services';
-import type { FileStore } from '@/services/fileStore';
 import type { DecodedImage } from '@/services/imageProcessor';
 import type { PickedPhoto } from '@/services/photoPicker';
 import type { PhotoSource } from '@/types/journal';
 
 import { UserFacingError } from '../errors';
-import { deleteCacheFiles, openByteSource } from '../files/fileOperations';
-import {
-  encodeJpeg,
-  limitSize,
-  PHOTO_PRESET,
-  THUMBNAIL_PRESET,
-  type JpegPreset,
-} from './imageEncoding';
-import { endsWithJpegMarker } from './imageIntegrity';
+import { deleteCacheFiles } from '../files/fileOperations';
+import { encodeJpeg, limitSize, PHOTO_PRESET, THUMBNAIL_PRESET } from './imageEncoding';
 import { inspectPhoto, type InspectedPhoto } from './inspectPhoto';
 import { createPhotoFileName, type PreparedPhoto } from './photoFiles';
 
@@ -23,17 +15,9 @@ async function decodePhoto(services: Services, inspected: InspectedPhoto): Promi
   } catch (cause) {
     const message = inspected.hasImageSignature
       ? 'This photo is damaged, or in a format this phone can’t open.'
-      : 'This file isn’t a photo.';
+      : 'This file isn’t a photo that this phone can open.';
     throw new UserFacingError(message, { cause });
   }
-}
-
-/** On a full disk, Android's encoder leaves a truncated file and reports no error. */
-async function encodeVerifiedJpeg(fileStore: FileStore, image: DecodedImage, preset: JpegPreset) {
-  const uri = await encodeJpeg(image, preset);
-  if (await endsWithJpegMarker(await openByteSource(fileStore, uri))) return uri;
-  await deleteCacheFiles(fileStore, [uri]);
-  throw new Error(`ENOSPC: the encoded JPEG at uri ${uri} has no end marker`);
 }
 
 /** Resolves to the URI of a cache file. */
@@ -43,7 +27,7 @@ export async function encodeThumbnail(
 ): Promise<string> {
   const image = await decodePhoto(services, inspected);
   try {
-    return await encodeVerifiedJpeg(services.fileStore, image, THUMBNAIL_PRESET);
+    return await encodeJpeg(services.fileStore, image, THUMBNAIL_PRESET);
   } finally {
     image.release();
   }
@@ -62,8 +46,8 @@ export async function encodePhoto(
   let imageUri: string | undefined;
   try {
     const size = limitSize(image, PHOTO_PRESET.maxEdge);
-    imageUri = await encodeVerifiedJpeg(fileStore, image, PHOTO_PRESET);
-    const thumbnailUri = await encodeVerifiedJpeg(fileStore, image, THUMBNAIL_PRESET);
+    imageUri = await encodeJpeg(fileStore, image, PHOTO_PRESET);
+    const thumbnailUri = await encodeJpeg(fileStore, image, THUMBNAIL_PRESET);
     const photo = { id, fileName, takenAt, ...size, source, contentHash };
     return { photo, imageUri, thumbnailUri };
   } catch (error) {

@@ -7,7 +7,7 @@ import { loadRecords, type LoadFailure, type StorageServices } from './loadRecor
 import { createRecordWriter, type RecordWriter } from './recordWriter';
 import { createEmptyData, removeRecords, upsertRecords, type StoredData } from './storedData';
 
-interface DatabaseState {
+export interface DatabaseState {
   status: 'loading' | 'ready' | 'failed';
   failure: LoadFailure | null;
   /** Empty unless `status` is `ready`. Changes only after a write has succeeded. */

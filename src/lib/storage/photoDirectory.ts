@@ -23,7 +23,7 @@ export async function createMissingThumbnails({
     const image = await imageProcessor.decodeImage(photoUri).catch(() => null);
     if (!image) continue;
     try {
-      const encodedUri = await encodeJpeg(image, THUMBNAIL_PRESET);
+      const encodedUri = await encodeJpeg(fileStore, image, THUMBNAIL_PRESET);
       await fileStore.moveFile(encodedUri, getThumbnailUri(fileStore, fileName));
     } finally {
       image.release();
