@@ -6,17 +6,17 @@ import { getDevOption } from './devOptions';
 
 const files = createStore('plumlet-files', 'files');
 
-// IndexedDB copies the whole file on each append, which is too slow for an archive. Cache files need
+// IndexedDB copies the whole file on each append or move, which a phone does not. Cache files need
 // not survive a reload, so their parts stay in memory until the file is moved or deleted.
-const appendedFiles = new Map<string, Blob[]>();
+const memoryFiles = new Map<string, Blob[]>();
 
 // In Chromium, each stored `Blob` makes the next write slower. A small file without a MIME type is
 // therefore stored as an `ArrayBuffer`.
 const MAX_BUFFER_SIZE = 1024 * 1024;
 
 async function findBlob(uri: string): Promise<Blob | undefined> {
-  const parts = appendedFiles.get(uri);
-  if (parts) return new Blob(parts);
+  const parts = memoryFiles.get(uri);
+  if (parts) return new Blob(parts, { type: parts[0]?.type });
   const content = await get<Blob | ArrayBuffer>(uri, files);
   return content instanceof ArrayBuffer ? new Blob([content]) : content;
 }
@@ -53,7 +53,8 @@ export async function writeBlob(uri: string, blob: Blob): Promise<void> {
 
 export async function writeCacheFile(blob: Blob): Promise<string> {
   const uri = `${browserFileStore.cacheDirectory}${crypto.randomUUID()}`;
-  await writeBlob(uri, blob);
+  assertDiskSpace();
+  memoryFiles.set(uri, [blob]);
   return uri;
 }
 
@@ -109,9 +110,9 @@ export const browserFileStore: FileStore = {
       return writeBlob(uri, new Blob([(await findBlob(uri)) ?? '', bytes.slice()]));
     }
     assertDiskSpace();
-    const parts = appendedFiles.get(uri) ?? [];
+    const parts = memoryFiles.get(uri) ?? [];
     parts.push(new Blob([bytes.slice()]));
-    appendedFiles.set(uri, parts);
+    memoryFiles.set(uri, parts);
   },
 
   async moveFile(sourceUri, destinationUri) {
@@ -120,12 +121,12 @@ export const browserFileStore: FileStore = {
   },
 
   async deleteFile(uri) {
-    if (!appendedFiles.delete(uri)) await del(uri, files);
+    if (!memoryFiles.delete(uri)) await del(uri, files);
   },
 
   async deleteDirectory(directoryUri) {
-    for (const uri of appendedFiles.keys()) {
-      if (uri.startsWith(directoryUri)) appendedFiles.delete(uri);
+    for (const uri of memoryFiles.keys()) {
+      if (uri.startsWith(directoryUri)) memoryFiles.delete(uri);
     }
     await files('readwrite', (store) => {
       store.delete(getDirectoryRange(directoryUri));

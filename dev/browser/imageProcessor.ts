@@ -19,7 +19,9 @@ export const browserImageProcessor: ImageProcessor = {
         }
         context.imageSmoothingQuality = 'high';
         context.drawImage(bitmap, 0, 0, width, height);
-        return writeCacheFile(await canvas.convertToBlob({ type: `image/${format}`, quality }));
+        const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
+        // The file store writes a blob without a MIME type faster.
+        return writeCacheFile(new Blob([blob]));
       },
       release: () => bitmap.close(),
     };

@@ -1,3 +1,5 @@
+import { parse } from 'exifr';
+
 import type { PhotoPicker, PickedPhoto } from '@/services/photoPicker';
 import type { Size } from '@/types/common';
 
@@ -18,7 +20,6 @@ async function readImageSize(file: File): Promise<Size> {
 
 /** The date tags as unparsed text, under the names that the phones use. */
 async function readExifDates(file: File): Promise<PickedPhoto['exif']> {
-  const { parse } = await import('exifr');
   const tags = await parse(file, {
     pick: ['DateTimeOriginal', 'CreateDate', 'ModifyDate'],
     reviveValues: false,

@@ -1,10 +1,11 @@
+import { domToBlob } from 'modern-screenshot';
+
 import type { ViewCapture } from '@/services/viewCapture';
 
 import { writeCacheFile } from './fileStore';
 
 export const browserViewCapture: ViewCapture = {
   async captureView(view) {
-    const { domToBlob } = await import('modern-screenshot');
     const element = view as unknown as HTMLElement;
     const { width, height } = element.getBoundingClientRect();
     // The `scale` option would round the layout to whole CSS pixels and leave an empty edge.
