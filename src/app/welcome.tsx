@@ -15,7 +15,7 @@ import { updateSettings } from '@/lib/settings/updateSettings';
 
 export default function WelcomeRoute() {
   const context = useAppContext();
-  const illustrationSize = useSafeAreaFrame().height > 700 ? 210 : 104;
+  const illustrationSize = useSafeAreaFrame().height > 700 ? 210 : 72;
 
   const continueAction = useAction(async () => {
     await updateSettings(context, { disclaimerAccepted: true });

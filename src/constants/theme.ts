@@ -84,6 +84,8 @@ export type TextVariant = keyof typeof TYPE_SCALE;
 export const MAX_FONT_SCALE = 2;
 /** For text in fixed bars, which would otherwise leave no room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** The largest titles stop growing here, as the system's own do. */
+export const MAX_SCALED_FONT_SIZE = 46;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const SCREEN_GUTTER = 16;

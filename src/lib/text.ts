@@ -23,3 +23,20 @@ export function createTextSchema(maxLength: number) {
       `Please shorten this to ${maxLength.toLocaleString()} characters or fewer.`,
     );
 }
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
+/** Wraps right-to-left text in Unicode isolates, so a name does not reorder its English sentence. */
+export function isolateText(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+// In both the Arabic and the Persian block, the last hexadecimal digit of the code is the value.
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** Converts the digits and the decimal separator of a localized keypad to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[,\u066b]/g, '.');
+}

@@ -32,6 +32,8 @@ export const pregnancySchema = z.object({
   /** Day 0 of gestation. It is the user's actual last period only when `dateType` is `lmp`. */
   lmpDate: calendarDateSchema,
   outcome: outcomeSchema,
+  /** The birth that another outcome replaced, kept so that the change can be undone. */
+  previousBirth: birthSchema.optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

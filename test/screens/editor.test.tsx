@@ -129,6 +129,13 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Your words')).toHaveDisplayValue('Half a sentence');
   });
 
+  it('does not replace a new entry for another day', async () => {
+    const { services } = await openNewEntry();
+    await enterText('Your words', 'Half a sentence');
+    await relaunchApp(services, '/editor?date=2026-12-24');
+    expect(screen.getByRole('button', { name: 'Date: December 24, 2026' })).toBeOnTheScreen();
+  });
+
   it('is not offered after its entry is saved', async () => {
     const { services } = await openNewEntry();
     await enterText('Your words', 'Hello');

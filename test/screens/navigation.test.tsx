@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchWithPregnancy, pressButton } from '../support/app';
+import { launchApp, launchWithPregnancy, pressButton } from '../support/app';
 
 it.each([
   '/unknown',
@@ -26,4 +26,10 @@ it('offers a way back to This Week after a rendering error', async () => {
 
   expect(screen.getByText('a lemon')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+it('returns from a link to Restore to Welcome on a fresh install', async () => {
+  await launchApp(undefined, '/restore');
+  await pressButton('Back');
+  expect(screen).toHavePathname('/welcome');
 });

@@ -76,3 +76,26 @@ it('does not invite a new pregnancy after an ended one is archived', async () =>
   expect(screen.getByText('Safely put away')).toBeOnTheScreen();
   expect(screen.queryByText('Start a pregnancy')).toBeNull();
 });
+
+describe('after a birth with the name Pippa', () => {
+  beforeEach(async () => {
+    await pressButton('Update my pregnancy');
+    await pressButton('The baby has arrived');
+    await enterText('Name (optional)', 'Pippa');
+    await pressButton('Save');
+  });
+
+  it('pausing keeps the birth details', async () => {
+    await chooseOutcome('Pause updates', 'Pause now');
+    await relaunchApp(services, '/birth');
+    expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Pippa');
+  });
+
+  it('Setup changes the displayed name', async () => {
+    await pressButton('Update my pregnancy');
+    await pressButton('Edit name and dates');
+    await enterText('Baby’s name or nickname (optional)', 'Philippa');
+    await pressButton('Save changes');
+    expect(screen.getByText('Philippa')).toBeOnTheScreen();
+  });
+});

@@ -3,9 +3,10 @@ import { EntranceView } from '@/components/ui/EntranceView';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { PageIntroduction } from '@/components/ui/PageIntroduction';
 import { Screen } from '@/components/ui/Screen';
+
+import { RestoreHeader } from './RestoreHeader';
 
 interface ChooseBackupScreenProps {
   errorMessage: string | undefined;
@@ -16,7 +17,7 @@ interface ChooseBackupScreenProps {
 export function ChooseBackupScreen({ errorMessage, isPicking, onPick }: ChooseBackupScreenProps) {
   return (
     <Screen
-      header={<PageHeader title="Restore" />}
+      header={<RestoreHeader />}
       footer={
         <>
           {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CenteredHeading } from '@/components/ui/CenteredHeading';
 import { IllustrationBadge } from '@/components/ui/Illustration';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatEmptyTitle } from '@/lib/journal/filterEntries';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
@@ -18,8 +21,8 @@ interface EmptyJournalCardProps {
 export function EmptyJournalCard({ view, week, filter }: EmptyJournalCardProps) {
   const isCompact = useIsCompactLayout();
   return (
-    <SurfaceCard>
-      <IllustrationBadge source="open-notebook" size={isCompact ? 72 : 132} />
+    <SurfaceCard style={isCompact && styles.compactCard}>
+      <IllustrationBadge source="open-notebook" size={isCompact ? 52 : 132} />
       <CenteredHeading
         title={formatEmptyTitle('entries', filter)}
         message={view.isArchived || isCompact ? undefined : 'A few words or one photo is plenty.'}
@@ -29,9 +32,15 @@ export function EmptyJournalCard({ view, week, filter }: EmptyJournalCardProps) 
         <ActionButton
           label="Write an entry"
           icon="edit-3"
+          size={isCompact ? 'small' : 'regular'}
           onPress={() => openNewEntryInWeek(view, week)}
         />
       )}
     </SurfaceCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Short enough to end above the floating add button.
+  compactCard: { padding: SPACING.md, gap: SPACING.xs },
+});

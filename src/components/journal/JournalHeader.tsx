@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { HeaderButton } from '@/components/ui/HeaderButton';
-import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { formatJournalCounts } from '@/lib/journal/journalCounts';
 import { getJournalTitle } from '@/lib/pregnancy/pregnancyTitles';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { Entry } from '@/types/journal';
 
-import { IMPORT_ACTION, openBook } from './journalRoutes';
+import { IMPORT_ACTION } from './journalRoutes';
 
 // A longer name would push the word "journal" out of the title.
 const MAX_TITLE_NAME_LENGTH = 16;
@@ -29,11 +28,7 @@ export function JournalHeader({ view, entries, children }: JournalHeaderProps) {
       actions={
         <>
           {children}
-          {view.isArchived ? (
-            <IconButton icon="book-open" label="Make a book" onPress={() => openBook(view.id)} />
-          ) : (
-            <HeaderButton {...IMPORT_ACTION} />
-          )}
+          {!view.isArchived && <HeaderButton {...IMPORT_ACTION} />}
         </>
       }
     />

@@ -4,6 +4,7 @@ import { formatDate } from '@/lib/dates/formatDate';
 import type { TimelineRow } from '@/lib/journal/timeline';
 import { TRIMESTER_DETAILS } from '@/lib/pregnancy/gestation';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
+import { isolateText } from '@/lib/text';
 
 import { EmptyJournalCard } from './EmptyJournalCard';
 import { EmptyWeek } from './EmptyWeek';
@@ -61,7 +62,7 @@ export const TimelineItem = memo(function TimelineItem({
         <TimelineHeader
           marker="baby-booties"
           isHighlighted
-          title={`${view.babyName || 'Your baby'} arrived`}
+          title={`${isolateText(view.babyName) || 'Your baby'} arrived`}
           caption={formatDate(row.birth.date, 'weekdayWithYear')}
           keepsakeAction={{
             label: 'Make a birth announcement',

@@ -13,6 +13,8 @@ import { createStylesHook, useColors } from '@/hooks/useTheme';
 
 const MARKER_SIZE = 48;
 const LINE_WIDTH = 2;
+// react-native-svg resolves a percentage once, so the line would not grow in a recycled row.
+const MAX_ROW_HEIGHT = 1200;
 
 interface TimelineHeaderProps {
   /** `null` shows a neutral marker. */
@@ -73,7 +75,7 @@ export function TimelineIndent({ children }: { children: ReactNode }) {
             x1="50%"
             x2="50%"
             y1="0"
-            y2="100%"
+            y2={MAX_ROW_HEIGHT}
             stroke={colors.outline}
             strokeWidth={LINE_WIDTH}
             strokeDasharray="5 5"

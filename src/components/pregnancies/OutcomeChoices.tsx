@@ -34,9 +34,6 @@ const CONFIRMATIONS = {
   },
 };
 
-const BIRTH_REMOVAL_MESSAGE =
-  'The birth details you entered will be cleared. Your entries and photos stay.';
-
 function ChoiceCard({
   onPress,
   ...props
@@ -54,9 +51,7 @@ export function OutcomeChoices({ view }: { view: PregnancyView }) {
   const requestConfirmation = useConfirmation();
 
   const chooseAction = useAction(async (type: keyof typeof CONFIRMATIONS) => {
-    const confirmation = CONFIRMATIONS[type];
-    const message = view.birth ? BIRTH_REMOVAL_MESSAGE : confirmation.message;
-    if (!(await requestConfirmation({ ...confirmation, message }))) return;
+    if (!(await requestConfirmation(CONFIRMATIONS[type]))) return;
 
     // The weeks stay where an earlier choice stopped them.
     const date = view.countdown ? today : view.dateRange.endDate;
@@ -71,12 +66,14 @@ export function OutcomeChoices({ view }: { view: PregnancyView }) {
       <AppText color="textMuted" style={styles.introduction}>
         Whatever you choose, your journal is kept and you can change your mind later.
       </AppText>
-      <ChoiceCard
-        illustration={view.isQuiet ? 'star' : 'baby-booties'}
-        title={view.birth ? 'Edit the birth details' : 'The baby has arrived'}
-        message="The day, and a name, weight and length if you like."
-        onPress={() => router.navigate('/birth')}
-      />
+      {view.phase !== 'ended' && (
+        <ChoiceCard
+          illustration="baby-booties"
+          title={view.birth ? 'Edit the birth details' : 'The baby has arrived'}
+          message="The day, and a name, weight and length if you like."
+          onPress={() => router.navigate('/birth')}
+        />
+      )}
       {view.phase !== 'ended' && (
         <ChoiceCard
           illustration="forget-me-not"

@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { IllustratedText } from '@/components/ui/IllustratedText';
 import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useActivePregnancyView } from '@/hooks/pregnancy/usePregnancyView';
 import { useReminderPermission } from '@/hooks/reminders/useReminderPermission';
 import { useAction } from '@/hooks/useAction';
@@ -29,17 +30,19 @@ function Offer({ recurrence, onAccept, onClose }: OfferProps) {
   const declineAction = useAction(() =>
     updateSettings(context, { remindersOn: false, reminderOfferDismissed: true }),
   );
+  const isEnabled = remindersOn && !missingPermission;
+  useChangeAnnouncement(isEnabled ? 'Weekly reminders are on' : undefined);
 
   function acceptOffer() {
     onAccept();
     void enableAction.run();
   }
 
-  if (remindersOn && !missingPermission) {
+  if (isEnabled) {
     const { uses24HourClock } = context.services.device.getLocalePreferences();
     const time = formatTime(parseTime(reminderTime), uses24HourClock);
     return (
-      <SurfaceCard aria-live="polite">
+      <SurfaceCard>
         <IllustratedText
           illustration="bell"
           title="You’re all set"
@@ -51,7 +54,7 @@ function Offer({ recurrence, onAccept, onClose }: OfferProps) {
   }
 
   return (
-    <SurfaceCard aria-live="polite">
+    <SurfaceCard>
       <IllustratedText
         illustration="bell"
         title="Never miss a week"

@@ -8,6 +8,7 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import {
   formatHour,
   formatTime,
@@ -46,12 +47,14 @@ export function ReminderTimeSheet({
   const hourOffset = hour % hourCount;
   const firstHour = hour - hourOffset;
   const hourOptions = Array.from({ length: hourCount }, (_, index) => firstHour + index);
+  const timeText = formatTime({ hour, minute }, uses24HourClock);
+  useChangeAnnouncement(timeText);
 
   return (
     <BottomSheet title="Reminder time" onClose={onClose}>
       <Row justify="space-between" gap="sm" wrap>
-        <AppText variant="display" color="teal" aria-live="polite" style={styles.time}>
-          {formatTime({ hour, minute }, uses24HourClock)}
+        <AppText variant="display" color="teal" style={styles.time}>
+          {timeText}
         </AppText>
         {!uses24HourClock && (
           <View style={styles.period}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IllustratedText } from '@/components/ui/IllustratedText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/lib/dates/formatDate';
@@ -13,6 +14,10 @@ import {
 } from '@/lib/pregnancy/gestation';
 import type { CalendarDate } from '@/types/common';
 
+function formatDueDate(lmpDate: CalendarDate): string {
+  return `Due ${formatDate(calculateDueDate(lmpDate), 'weekdayWithYear')}`;
+}
+
 function DatedPreview({ lmpDate }: { lmpDate: CalendarDate }) {
   const today = useToday();
   const age = calculateGestationalAge(lmpDate, today);
@@ -22,14 +27,15 @@ function DatedPreview({ lmpDate }: { lmpDate: CalendarDate }) {
       title={
         lmpDate > today ? `Counting starts on ${formatDate(lmpDate, 'long')}` : formatLongAge(age)
       }
-      message={`Due ${formatDate(calculateDueDate(lmpDate), 'weekdayWithYear')}`}
+      message={formatDueDate(lmpDate)}
     />
   );
 }
 
 export function SetupPreview({ lmpDate }: { lmpDate: CalendarDate | null }) {
+  useChangeAnnouncement(lmpDate ? formatDueDate(lmpDate) : undefined);
   return (
-    <SurfaceCard tone="teal" aria-live="polite" style={styles.card}>
+    <SurfaceCard tone="teal" style={styles.card}>
       {lmpDate ? (
         <DatedPreview lmpDate={lmpDate} />
       ) : (

@@ -1,6 +1,12 @@
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPE_SCALE, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  TYPE_SCALE,
+  type ColorName,
+  type TextVariant,
+} from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -19,7 +25,10 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / TYPE_SCALE[variant].fontSize,
+      )}
       {...props}
       style={[
         TYPE_SCALE[variant],

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useToday';
 import { clampDate, getMonthStart } from '@/lib/dates/calendarDate';
@@ -32,6 +33,8 @@ export function CalendarSheet({ title, value, range, onSelect, onClose }: Calend
   const initialDate = range ? clampDate(value ?? today, range) : (value ?? today);
   const [month, setMonth] = useState(getMonthStart(initialDate));
   const nextMonth = getMonthStart(month, 1);
+  const monthName = formatDate(month, 'month');
+  useChangeAnnouncement(monthName);
 
   const { weeksList } = useCalendar({
     calendarMonthId: month,
@@ -54,13 +57,8 @@ export function CalendarSheet({ title, value, range, onSelect, onClose }: Calend
           disabled={range && month <= range.startDate}
           onPress={() => setMonth(getMonthStart(month, -1))}
         />
-        <AppText
-          aria-live="polite"
-          variant="figure"
-          color="terracotta"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {formatDate(month, 'month')}
+        <AppText variant="figure" color="terracotta" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {monthName}
         </AppText>
         <IconButton
           icon="chevron-right"

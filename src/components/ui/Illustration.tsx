@@ -19,6 +19,7 @@ export function Illustration({ source, size }: IllustrationProps) {
       <Image
         source={typeof source === 'string' ? ILLUSTRATIONS[source] : source}
         accessibilityLabel=""
+        recyclingKey={String(source)}
         contentFit="contain"
         cachePolicy="memory"
         draggable={false}

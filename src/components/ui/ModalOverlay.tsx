@@ -27,6 +27,8 @@ export function ModalOverlay({ label, position, onDismiss, children }: ModalOver
     >
       <LockBoundary>
         <View
+          // The escape gesture reaches only a native ancestor.
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={{ flex: 1, justifyContent: position, backgroundColor: colors.scrim }}
         >

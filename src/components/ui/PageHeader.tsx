@@ -14,16 +14,26 @@ interface PageHeaderProps {
   caption?: string;
   /** `none` is for tab screens, and gives a larger title. */
   navigation?: 'back' | 'close' | 'none';
+  /** Where Back leads when there is no history. */
+  fallbackHref?: string;
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, caption, navigation = 'back', actions }: PageHeaderProps) {
+export function PageHeader({
+  title,
+  caption,
+  navigation = 'back',
+  fallbackHref,
+  actions,
+}: PageHeaderProps) {
   return (
     <Row gap="md" style={styles.header}>
       {navigation === 'back' && (
-        <IconButton icon="arrow-left" label="Back" onPress={navigateBack} />
+        <IconButton icon="arrow-left" label="Back" onPress={() => navigateBack(fallbackHref)} />
       )}
-      {navigation === 'close' && <IconButton icon="x" label="Close" onPress={navigateBack} />}
+      {navigation === 'close' && (
+        <IconButton icon="x" label="Close" onPress={() => navigateBack(fallbackHref)} />
+      )}
       <Column fill>
         {caption !== undefined && (
           <AppText
@@ -40,7 +50,8 @@ export function PageHeader({ title, caption, navigation = 'back', actions }: Pag
             role="heading"
             variant={navigation === 'none' ? 'title' : 'headline'}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            // Between Back and an action there is no room to grow without breaking a word.
+            maxFontSizeMultiplier={navigation !== 'none' && actions ? 1 : MAX_BAR_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -5,10 +5,7 @@ import { createStylesHook, useColors } from '@/hooks/useTheme';
 
 import { Touchable } from './Touchable';
 
-interface SurfaceCardProps extends Pick<
-  ViewProps,
-  'children' | 'style' | 'aria-label' | 'aria-live'
-> {
+interface SurfaceCardProps extends Pick<ViewProps, 'children' | 'style' | 'aria-label'> {
   tone?: Tone;
   onPress?(): void;
 }

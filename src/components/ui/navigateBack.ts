@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-/** Goes to This Week when a deep link opened the screen and there is no history. */
-export function navigateBack(): void {
+/** Goes to `fallbackHref` when a deep link opened the screen and there is no history. */
+export function navigateBack(fallbackHref = '/'): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(fallbackHref);
 }

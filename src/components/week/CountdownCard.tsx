@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { MAX_BAR_FONT_SCALE, SPACING, TYPE_SCALE } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatDate } from '@/lib/dates/formatDate';
 import { getTrimester, LAST_WEEK, TRIMESTER_DETAILS } from '@/lib/pregnancy/gestation';
 import type { Countdown, PregnancyView } from '@/lib/pregnancy/pregnancyView';
@@ -18,11 +19,13 @@ const THIRD_TRIMESTER_START = TRIMESTER_DETAILS[3].firstWeek / LAST_WEEK;
 const SEGMENTS = [
   { trimester: 1, label: 'First', fraction: SECOND_TRIMESTER_START },
   { trimester: 2, label: 'Second', fraction: THIRD_TRIMESTER_START - SECOND_TRIMESTER_START },
-  { trimester: 3, label: 'Third trimester', fraction: 1 - THIRD_TRIMESTER_START },
+  { trimester: 3, label: 'Third', fraction: 1 - THIRD_TRIMESTER_START },
 ];
 
 export function CountdownCard({ view, countdown }: { view: PregnancyView; countdown: Countdown }) {
   const { stage, daysLeft, daysPastDue, progress, age } = countdown;
+  const currentTrimester = getTrimester(age.week);
+  const isCompact = useIsCompactLayout();
 
   return (
     <SurfaceCard style={styles.card}>
@@ -59,11 +62,13 @@ export function CountdownCard({ view, countdown }: { view: PregnancyView; countd
           <AppText
             key={trimester}
             variant="smallLabel"
-            color={trimester === getTrimester(age.week) ? 'teal' : 'textMuted'}
+            color={trimester === currentTrimester ? 'teal' : 'textMuted'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={{ width: `${fraction * 100}%` }}
           >
-            {label}
+            {trimester === currentTrimester && !isCompact
+              ? TRIMESTER_DETAILS[trimester].name
+              : label}
           </AppText>
         ))}
       </Row>

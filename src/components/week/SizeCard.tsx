@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { StatTile } from '@/components/ui/StatTile';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useSizeComparison } from '@/hooks/content/useSizeComparison';
 import { useStoredData } from '@/hooks/useStoredData';
 import { formatLength, formatWeight } from '@/lib/content/measurements';
@@ -42,6 +43,7 @@ export function SizeCard({ week, currentWeek, babyName, onWeekChange }: SizeCard
     MAX_ILLUSTRATION_SIZE,
     useSafeAreaFrame().width - RESERVED_WIDTH,
   );
+  useChangeAnnouncement(`Week ${week}, ${comparison.objectName}`);
 
   const swipeGesture = Gesture.Pan()
     .withTestId('weekSwipe')
@@ -74,7 +76,7 @@ export function SizeCard({ week, currentWeek, babyName, onWeekChange }: SizeCard
               onPress={() => onWeekChange(week + 1)}
             />
           </Row>
-          <Column accessible aria-live="polite">
+          <Column accessible>
             <AppText variant="label" color="terracotta" align="center">
               {getComparisonSubject(comparison, babyName)} {getVerb(week, currentWeek)} about the
               size of

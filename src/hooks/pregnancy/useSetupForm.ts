@@ -10,7 +10,7 @@ import { useExitGuard } from '@/hooks/useExitGuard';
 import { useToday } from '@/hooks/useToday';
 import { countEntriesChangingWeek, formatEntryCount } from '@/lib/journal/journalCounts';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
-import { createPregnancy, updatePregnancy } from '@/lib/pregnancy/savePregnancy';
+import { createPregnancy, updatePregnancyDetails } from '@/lib/pregnancy/savePregnancy';
 import {
   createSetupSchema,
   getInitialSetupValues,
@@ -26,7 +26,7 @@ export function useSetupForm(editedView: PregnancyView | null) {
   const requestConfirmation = useConfirmation();
   const confirmArchive = useArchiveConfirmation();
   const form = useForm({
-    defaultValues: getInitialSetupValues(editedView?.pregnancy),
+    defaultValues: getInitialSetupValues(editedView),
     resolver: standardSchemaResolver(createSetupSchema(useToday(), editedView?.pregnancy)),
   });
   const disableExitGuard = useExitGuard(form.formState.isDirty);
@@ -45,7 +45,7 @@ export function useSetupForm(editedView: PregnancyView | null) {
   const saveAction = useAction(
     form.handleSubmit(async (details) => {
       if (!(await confirmChanges(details))) return;
-      if (editedView) await updatePregnancy(context, editedView.id, details);
+      if (editedView) await updatePregnancyDetails(context, editedView, details);
       else await createPregnancy(context, details);
       disableExitGuard();
       router.dismissTo('/');

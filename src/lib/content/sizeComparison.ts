@@ -2,6 +2,8 @@ import { FREE_THEME_ID, SIZE_THEMES } from '@/constants/sizeThemes';
 import type { SizeComparison } from '@/types/content';
 import type { Entitlement, Settings, SizeThemeId } from '@/types/settings';
 
+import { isolateText } from '../text';
+
 const LAST_EGG_CELL_WEEK = 2;
 
 export function getSizeComparison(themeId: SizeThemeId, week: number): SizeComparison {
@@ -25,5 +27,5 @@ export function getEffectiveThemeId(data: {
 /** The start of a sentence such as "… is about the size of a lemon". */
 export function getComparisonSubject(comparison: SizeComparison, babyName: string): string {
   if (comparison.comparesEggCell) return 'The egg cell';
-  return babyName || 'Your baby';
+  return isolateText(babyName) || 'Your baby';
 }

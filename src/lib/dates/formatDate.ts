@@ -28,6 +28,8 @@ const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 export function formatDate(date: CalendarDate, style: DateStyle): string {
   formatters[style] ??= new Intl.DateTimeFormat(undefined, {
     ...DATE_STYLES[style],
+    // The date picker's grid is Gregorian in every locale.
+    calendar: 'gregory',
     timeZone: 'UTC',
   });
   return formatters[style].format(Date.parse(date));

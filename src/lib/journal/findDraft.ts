@@ -24,8 +24,8 @@ export function getDraftForEntry({ database }: AppContext, entryId: string): Dra
 }
 
 /**
- * The active pregnancy's unsaved new entry, else an empty draft on `requestedDate` or today.
- * Returns `null` when no pregnancy is active.
+ * The active pregnancy's unsaved new entry, unless `requestedDate` is another day, else an empty
+ * draft on `requestedDate` or today. Returns `null` when no pregnancy is active.
  */
 export function getDraftForNewEntry(
   { database, services }: AppContext,
@@ -36,7 +36,7 @@ export function getDraftForNewEntry(
   if (!view) return null;
 
   const unsavedDraft = listUnsavedDrafts(data, view.id).find(
-    (draft) => !findEntry(data, draft.entryId),
+    (draft) => !findEntry(data, draft.entryId) && (!requestedDate || draft.date === requestedDate),
   );
   const date = clampDate(
     calendarDateSchema.catch(getToday()).parse(requestedDate),

@@ -12,18 +12,19 @@ import {
   OUNCES_PER_POUND,
 } from '../content/measurements';
 import { isDateInRange } from '../dates/calendarDate';
-import { createTextSchema } from '../text';
+import { createTextSchema, normalizeDigits } from '../text';
 import type { PregnancyView } from './pregnancyView';
 
 const WEIGHT_RANGE_G = { min: 100, max: 8000 };
 const LENGTH_RANGE_CM = { min: 10, max: 70 };
 
-// The decimal keypad types a comma in many locales. Empty text is `null`.
+// Empty text is `null`.
 const decimalTextSchema = z
   .string()
   .trim()
-  .regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, 'Enter a number.')
-  .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))));
+  .transform(normalizeDigits)
+  .refine((text) => /^(\d+\.?\d*|\.\d+)?$/.test(text), 'Enter a number.')
+  .transform((text) => (text === '' ? null : Number(text)));
 
 const birthValuesSchema = z.object({
   date: calendarDateSchema,
@@ -98,13 +99,14 @@ function getWeightValues(
 }
 
 export function getInitialBirthValues(
-  { birth, babyName }: PregnancyView,
+  view: PregnancyView,
   today: CalendarDate,
   units: Units,
 ): BirthValues {
+  const birth = view.birth ?? view.pregnancy.previousBirth;
   return {
     date: birth?.date ?? today,
-    name: babyName,
+    name: birth?.name || view.babyName,
     ...getWeightValues(birth?.weightG ?? null, units),
     bodyLength: birth?.lengthCm
       ? formatInputNumber(birth.lengthCm / getCentimetersPerUnit(units))

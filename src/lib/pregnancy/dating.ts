@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/types/common';
 import type { DateType, Pregnancy } from '@/types/pregnancy';
 
 import { addDays, countDaysBetween } from '../dates/calendarDate';
+import { normalizeDigits } from '../text';
 import { calculateDueDate, calculateGestationalAge, TERM_DAYS } from './gestation';
 
 const CONCEPTION_DAY = 14;
@@ -29,6 +30,11 @@ const FUTURE_DATE_MESSAGES: Record<Exclude<DateType, 'due'>, string> = {
   scan: 'The scan date can’t be in the future.',
 };
 
+/** Empty text counts as 0. */
+function parseNumber(text: string): number {
+  return Number(normalizeDigits(text));
+}
+
 /** The gestational age, in days, on the entered date. */
 function getGestationalDays(input: DatingInput): number {
   switch (input.dateType) {
@@ -39,15 +45,15 @@ function getGestationalDays(input: DatingInput): number {
     case 'ivf':
       return CONCEPTION_DAY + input.embryoAgeDays;
     case 'scan':
-      return Number(input.scanWeeks) * 7 + Number(input.scanDays);
+      return parseNumber(input.scanWeeks) * 7 + parseNumber(input.scanDays);
     case 'due':
       return TERM_DAYS;
   }
 }
 
-/** Empty text counts as 0. */
 function isIntegerInRange(text: string, { min, max }: { min: number; max: number }): boolean {
-  return /^\d*$/.test(text.trim()) && Number(text) >= min && Number(text) <= max;
+  const value = parseNumber(text);
+  return Number.isInteger(value) && value >= min && value <= max;
 }
 
 function rejectField(field: keyof DatingInput, message: string): DatingResult {

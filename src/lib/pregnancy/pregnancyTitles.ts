@@ -1,7 +1,8 @@
+import { isolateText } from '../text';
 import type { PregnancyView } from './pregnancyView';
 
 export function getJournalTitle({ babyName }: PregnancyView): string {
-  return babyName ? `${babyName}’s journal` : 'My journal';
+  return babyName ? `${isolateText(babyName)}’s journal` : 'My journal';
 }
 
 export function getPregnancyTitle({ pregnancy, babyName, dateRange }: PregnancyView): string {

@@ -3,6 +3,7 @@ import type { Pregnancy } from '@/types/pregnancy';
 import type { AppContext } from '../appContext';
 import { createTimestamp } from '../dates/timestamp';
 import { getWritablePregnancy } from './getWritablePregnancy';
+import type { PregnancyView } from './pregnancyView';
 import type { PregnancyDetails } from './setupForm';
 
 /** The new pregnancy becomes the active one, which archives the previous one. */
@@ -33,19 +34,34 @@ export function createPregnancy(
 export function updatePregnancy(
   { database }: AppContext,
   pregnancyId: string,
-  changes: PregnancyDetails | Pick<Pregnancy, 'outcome'>,
+  changes: Partial<PregnancyDetails & Pick<Pregnancy, 'outcome'>>,
 ): Promise<void> {
   return database.write((writer, { pregnancyList: list }) => {
-    const { pregnancy } = getWritablePregnancy(list, pregnancyId);
+    const { pregnancy, birth } = getWritablePregnancy(list, pregnancyId);
     const updatedPregnancy = {
       ...pregnancy,
       ...changes,
       updatedAt: createTimestamp(pregnancy.updatedAt),
     };
+    if (birth && updatedPregnancy.outcome.type !== birth.type)
+      updatedPregnancy.previousBirth = birth;
     const pregnancies = list.pregnancies.map((item) =>
       item === pregnancy ? updatedPregnancy : item,
     );
     return writer.putRecord({ kind: 'pregnancyList', data: { ...list, pregnancies } });
+  });
+}
+
+/** After a birth the displayed name is the birth's, so that name changes too. */
+export function updatePregnancyDetails(
+  context: AppContext,
+  { id, birth }: PregnancyView,
+  details: PregnancyDetails,
+): Promise<void> {
+  if (!birth) return updatePregnancy(context, id, details);
+  return updatePregnancy(context, id, {
+    ...details,
+    outcome: { ...birth, name: details.babyName },
   });
 }
 

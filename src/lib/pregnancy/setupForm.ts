@@ -6,6 +6,7 @@ import { dateTypeSchema, type Pregnancy } from '@/types/pregnancy';
 
 import { createTextSchema } from '../text';
 import { getDatingInput, validateDating } from './dating';
+import type { PregnancyView } from './pregnancyView';
 
 const setupValuesSchema = z.object({
   dateType: dateTypeSchema,
@@ -23,11 +24,11 @@ export type PregnancyDetails = Pick<
   'dateType' | 'enteredDate' | 'lmpDate' | 'babyName' | 'label'
 >;
 
-export function getInitialSetupValues(pregnancy: Pregnancy | undefined): SetupValues {
+export function getInitialSetupValues(view: PregnancyView | null): SetupValues {
   return {
-    ...getDatingInput(pregnancy),
-    babyName: pregnancy?.babyName ?? '',
-    label: pregnancy?.label ?? '',
+    ...getDatingInput(view?.pregnancy),
+    babyName: view?.babyName ?? '',
+    label: view?.pregnancy.label ?? '',
   };
 }
 
