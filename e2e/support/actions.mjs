@@ -17,11 +17,15 @@ export async function openApp(page, url) {
   await page.getByRole('button').first().waitFor();
 }
 
+let lastPress = { name: null, timeMs: -Infinity };
+
+/** Waits between different controls, since the app ignores the second half of a double tap. */
 export async function pressControls(page, ...names) {
-  for (const [index, name] of names.entries()) {
-    // The app ignores a press that could be the second half of a double tap.
-    if (index > 0 && name !== names[index - 1]) await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  for (const name of names) {
+    const remainingMs = lastPress.timeMs + DOUBLE_TAP_INTERVAL_MS - performance.now();
+    if (name !== lastPress.name && remainingMs > 0) await page.waitForTimeout(remainingMs);
     await getControl(page, name).click();
+    lastPress = { name, timeMs: performance.now() };
   }
 }
 
