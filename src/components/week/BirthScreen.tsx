@@ -1,14 +1,12 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { openBook, openKeepsake } from '@/components/journal/journalRoutes';
-import { SettingsButton } from '@/components/shell/SettingsButton';
 import { AppText } from '@/components/ui/AppText';
 import { EntranceView } from '@/components/ui/EntranceView';
 import { IllustrationBadge } from '@/components/ui/Illustration';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
 import { StatTile } from '@/components/ui/StatTile';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -21,6 +19,7 @@ import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 import type { Birth } from '@/types/pregnancy';
 
 import { PregnancyLinks } from './PregnancyLinks';
+import { TodayHeader } from './TodayHeader';
 import { WriteEntryButton } from './WriteEntryButton';
 
 export function BirthScreen({ view, birth }: { view: PregnancyView; birth: Birth }) {
@@ -29,16 +28,7 @@ export function BirthScreen({ view, birth }: { view: PregnancyView; birth: Birth
   const illustrationSize = useSafeAreaFrame().width / 2;
 
   return (
-    <Screen
-      header={
-        <PageHeader
-          navigation="none"
-          caption={formatDate(today, 'weekday')}
-          title={formatBabyAge(birth.date, today)}
-          actions={<SettingsButton />}
-        />
-      }
-    >
+    <Screen header={<TodayHeader title={formatBabyAge(birth.date, today)} />}>
       <EntranceView>
         <SurfaceCard>
           <IllustrationBadge source="bassinet" size={illustrationSize} />

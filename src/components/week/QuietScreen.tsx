@@ -1,27 +1,14 @@
-import { SettingsButton } from '@/components/shell/SettingsButton';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useToday } from '@/hooks/useToday';
-import { formatDate } from '@/lib/dates/formatDate';
 import type { PregnancyView } from '@/lib/pregnancy/pregnancyView';
 
 import { PregnancyLinks } from './PregnancyLinks';
+import { TodayHeader } from './TodayHeader';
 import { WriteEntryButton } from './WriteEntryButton';
 
 export function QuietScreen({ view }: { view: PregnancyView }) {
-  const today = useToday();
   return (
-    <Screen
-      header={
-        <PageHeader
-          navigation="none"
-          caption={formatDate(today, 'weekday')}
-          title="Today"
-          actions={<SettingsButton />}
-        />
-      }
-    >
+    <Screen header={<TodayHeader title="Today" />}>
       {view.phase === 'ended' ? (
         <EmptyView
           illustration="forget-me-not"
