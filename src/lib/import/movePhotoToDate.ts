@@ -6,7 +6,7 @@ import type { AppContext } from '../appContext';
 import { isDateInRange } from '../dates/calendarDate';
 import { UserFacingError } from '../errors';
 import { replaceLocalDate } from '../photos/localTime';
-import { copyPhotoFiles, createPhotoFileName, deletePhotoFiles } from '../photos/photoFiles';
+import { copyPhotoFiles, createPhotoFileName } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import type { RecordWriter } from '../storage/recordWriter';
 import { getDayEntry, writeEntryPhotos } from './dayEntry';
@@ -59,7 +59,7 @@ export function movePhotoToDate(
       await writeEntryPhotos(writer, targetEntry, [...targetEntry.photos, movedPhoto]);
     }
     await removePhotoFromEntry(writer, sourceEntry, photoId);
-    await deletePhotoFiles(context.services.fileStore, writer.filterUnreferencedPhotos([photo]));
+    await writer.deleteUnreferencedPhotos([photo]);
     return movedPhoto;
   });
 }

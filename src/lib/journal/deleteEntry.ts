@@ -1,7 +1,4 @@
-import type { FileStore } from '@/services/fileStore';
-
 import type { AppContext } from '../appContext';
-import { deletePhotoFiles } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import type { RecordWriter } from '../storage/recordWriter';
 import { findEntry, listReferencedPhotos, type StoredData } from '../storage/storedData';
@@ -9,7 +6,6 @@ import { findEntry, listReferencedPhotos, type StoredData } from '../storage/sto
 /** Deletes the records before their files, so no record points to a missing file. */
 export async function deleteJournalRecords(
   writer: RecordWriter,
-  fileStore: FileStore,
   { entries, drafts }: Pick<StoredData, 'entries' | 'drafts'>,
 ): Promise<void> {
   await writer.deleteRecords([
@@ -17,15 +13,15 @@ export async function deleteJournalRecords(
     ...entries.map((data) => ({ kind: 'entry' as const, data })),
   ]);
   const photos = listReferencedPhotos({ entries, drafts });
-  await deletePhotoFiles(fileStore, writer.filterUnreferencedPhotos(photos));
+  await writer.deleteUnreferencedPhotos(photos);
 }
 
-export function deleteEntry({ database, services }: AppContext, entryId: string): Promise<void> {
+export function deleteEntry({ database }: AppContext, entryId: string): Promise<void> {
   return database.write(async (writer, data) => {
     const entry = findEntry(data, entryId);
     if (!entry) return;
     getWritablePregnancy(data.pregnancyList, entry.pregnancyId);
-    await deleteJournalRecords(writer, services.fileStore, {
+    await deleteJournalRecords(writer, {
       entries: [entry],
       drafts: data.drafts.filter((draft) => draft.entryId === entryId),
     });

@@ -5,7 +5,7 @@ import type { Draft, Photo, PhotoSource } from '@/types/journal';
 import type { AppContext } from '../appContext';
 import { UserFacingError } from '../errors';
 import { deleteCacheFiles } from '../files/fileOperations';
-import { deletePhotoFiles, storePhotoFiles } from '../photos/photoFiles';
+import { storePhotoFiles } from '../photos/photoFiles';
 import { preparePhoto } from '../photos/preparePhoto';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import { combinePhotos, findEntry } from '../storage/storedData';
@@ -61,11 +61,11 @@ export async function addPhotoToDraft(
 }
 
 /** Deletes the draft and those of its photos that no other record refers to. */
-export function discardDraft({ database, services }: AppContext, entryId: string): Promise<void> {
+export function discardDraft({ database }: AppContext, entryId: string): Promise<void> {
   return database.write(async (writer, { drafts }) => {
     const draft = drafts.find((candidate) => candidate.entryId === entryId);
     if (!draft) return;
     await writer.deleteRecords([{ kind: 'draft', data: draft }]);
-    await deletePhotoFiles(services.fileStore, writer.filterUnreferencedPhotos(draft.addedPhotos));
+    await writer.deleteUnreferencedPhotos(draft.addedPhotos);
   });
 }

@@ -3,7 +3,6 @@ import type { Draft, Entry } from '@/types/journal';
 import { trackEvent } from '../analytics/trackEvent';
 import type { AppContext } from '../appContext';
 import { createTimestamp } from '../dates/timestamp';
-import { deletePhotoFiles } from '../photos/photoFiles';
 import { getWritablePregnancy } from '../pregnancy/getWritablePregnancy';
 import { findEntry } from '../storage/storedData';
 import { createDraftInputSchema, getDraftPhotos } from './draftRules';
@@ -39,10 +38,7 @@ export async function saveEntry(context: AppContext, draft: Draft): Promise<Entr
       const removedPhotos = previousEntry.photos.filter(({ id }) =>
         draft.removedPhotoIds.includes(id),
       );
-      await deletePhotoFiles(
-        context.services.fileStore,
-        writer.filterUnreferencedPhotos(removedPhotos),
-      );
+      await writer.deleteUnreferencedPhotos(removedPhotos);
     } else {
       trackEvent(context, 'entry_created');
     }

@@ -2,14 +2,14 @@ import type { AppContext } from '../appContext';
 import { deleteJournalRecords } from '../journal/deleteEntry';
 
 /** Removes the entries, drafts and photos of each pregnancy that is marked as deleted. */
-export function completePendingDeletions({ database, services }: AppContext): Promise<void> {
+export function completePendingDeletions({ database }: AppContext): Promise<void> {
   return database.write(async (writer, { pregnancyList, entries, drafts }) => {
     const { pendingDeletionIds } = pregnancyList;
     if (pendingDeletionIds.length === 0) return;
     const isDeleted = (item: { pregnancyId: string }) =>
       pendingDeletionIds.includes(item.pregnancyId);
 
-    await deleteJournalRecords(writer, services.fileStore, {
+    await deleteJournalRecords(writer, {
       entries: entries.filter(isDeleted),
       drafts: drafts.filter(isDeleted),
     });

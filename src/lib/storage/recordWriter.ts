@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 
 import type { Photo } from '@/types/journal';
 
+import { deletePhotoFiles } from '../photos/photoFiles';
 import type { LoadedRecords, StorageServices } from './loadRecords';
 import { getRecordKey, serializeRecord, type DataRecord, type StoredRecord } from './records';
 import { getReplicaFileUri, isReplicated } from './replicas';
@@ -10,8 +11,8 @@ const WRITE_BATCH_SIZE = 200;
 
 export interface RecordWriter {
   listRecords(): StoredRecord[];
-  /** Those of `photos` whose file no stored entry or draft refers to. */
-  filterUnreferencedPhotos(photos: Photo[]): Photo[];
+  /** Deletes the files of those `photos` that no stored record refers to. Never rejects. */
+  deleteUnreferencedPhotos(photos: Photo[]): Promise<void>;
   /** Commits with one write to the key-value store. */
   putRecord(record: DataRecord): Promise<void>;
   /** Not atomic: after a failure, the records up to some index are committed. */
@@ -106,13 +107,13 @@ export function createRecordWriter(
   return {
     listRecords,
 
-    filterUnreferencedPhotos(photos) {
-      if (photos.length === 0) return [];
+    async deleteUnreferencedPhotos(photos) {
+      if (photos.length === 0) return;
       const photosByFileName = new Map(photos.map((photo) => [photo.fileName, photo]));
       for (const record of recordsByKey.values()) {
         for (const { fileName } of listRecordPhotos(record)) photosByFileName.delete(fileName);
       }
-      return [...photosByFileName.values()];
+      await deletePhotoFiles(fileStore, [...photosByFileName.values()]);
     },
 
     putRecord: (record) => putBatch([record]),
