@@ -2,16 +2,12 @@ import { router } from 'expo-router';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
+import { WhenToCallRow } from '@/components/week/WhenToCallRow';
 
 export function HelpGroup() {
   return (
     <ListGroup title="Good to know">
-      <LinkRow
-        icon="phone"
-        tone="rose"
-        title="When to call your doctor or midwife"
-        onPress={() => router.navigate('/when-to-call')}
-      />
+      <WhenToCallRow />
       <LinkRow
         icon="shield"
         tone="teal"

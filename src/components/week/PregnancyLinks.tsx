@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LinkRow } from '@/components/ui/ListRow';
 
+import { WhenToCallRow } from './WhenToCallRow';
+
 export function PregnancyLinks() {
   return (
     <ListGroup>
@@ -13,12 +15,7 @@ export function PregnancyLinks() {
         description="Tell Plumlet if something has changed"
         onPress={() => router.navigate('/update-pregnancy')}
       />
-      <LinkRow
-        icon="phone"
-        tone="rose"
-        title="When to call your doctor or midwife"
-        onPress={() => router.navigate('/when-to-call')}
-      />
+      <WhenToCallRow />
     </ListGroup>
   );
 }
